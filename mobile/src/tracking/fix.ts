@@ -1,4 +1,5 @@
-import { MAX_ACCURACY_M, MAX_SPEED_MS } from './thresholds';
+import { computeDistanceM } from './geodesy';
+import { IDLE_SPEED_MS, MAX_ACCURACY_M, MAX_SPEED_MS } from './thresholds';
 
 /** One position report. `t` is in epoch milliseconds; null means that the device reported no value. */
 export interface Fix {
@@ -43,4 +44,13 @@ export function normalizeFix(fix: Fix): NormalizedFix | null {
 /** The distance between two fixes that their position errors alone can explain. */
 export function computeUncertaintyM(from: NormalizedFix, to: NormalizedFix): number {
   return from.accuracyM + to.accuracyM;
+}
+
+/** Whether two fixes are more than `multiple` times their uncertainty apart. */
+export function exceedsUncertainty(from: NormalizedFix, to: NormalizedFix, multiple: number): boolean {
+  return computeDistanceM(from, to) > multiple * computeUncertaintyM(from, to);
+}
+
+export function reportsMovement(fix: Fix): boolean {
+  return fix.speedMs !== null && fix.speedMs >= IDLE_SPEED_MS;
 }

@@ -1,24 +1,33 @@
 import type { Sample } from './speed';
 import { IDLE_SPEED_MS } from './thresholds';
+import { computeIntervalS } from './timeline';
 
 export interface MaxSpeedState {
   readonly maxSpeedMs: number;
-  /** Speeds of the newest consecutive samples, oldest first. */
-  readonly recentSpeedsMs: readonly number[];
+  /** The two newest samples, oldest first. */
+  readonly recentSamples: readonly Sample[];
 }
 
-/** The shortest window whose median removes a lone spike. */
-const WINDOW_SIZE = 3;
+/** About gravity, the grip limit of tyres. A faster change of speed is a fault. */
+const MAX_SPEED_CHANGE_MS2 = 10;
 
 export function createMaxSpeedState(maxSpeedMs: number): MaxSpeedState {
-  return { maxSpeedMs, recentSpeedsMs: [] };
+  return { maxSpeedMs, recentSamples: [] };
 }
 
-/** Raises the maximum to the median speed of the three newest consecutive samples. */
+/** The median speed of three consecutive samples, or 0 if they are idle or contradict each other. */
+function computeConfirmedSpeedMs(first: Sample, second: Sample, third: Sample): number {
+  const speedsMs = [first.speedMs, second.speedMs, third.speedMs] satisfies [number, number, number];
+  const [lowestMs, medianMs, highestMs] = speedsMs.sort((left, right) => left - right);
+  const isPlausible = highestMs - lowestMs <= MAX_SPEED_CHANGE_MS2 * computeIntervalS(first, third);
+  return isPlausible && third.isMovementConfirmed && medianMs >= IDLE_SPEED_MS ? medianMs : 0;
+}
+
 export function updateMaxSpeed(state: MaxSpeedState, sample: Sample): MaxSpeedState {
-  const earlierSpeedsMs = sample.transition === 'continuous' ? state.recentSpeedsMs : [];
-  const recentSpeedsMs = [...earlierSpeedsMs, sample.speedMs].slice(-WINDOW_SIZE);
-  const [, secondHighestMs = 0] = [...recentSpeedsMs].sort((left, right) => right - left);
-  const confirmedSpeedMs = secondHighestMs < IDLE_SPEED_MS ? 0 : secondHighestMs;
-  return { maxSpeedMs: Math.max(state.maxSpeedMs, confirmedSpeedMs), recentSpeedsMs };
+  const [first, second] = state.recentSamples;
+  const confirmedSpeedMs = first && second ? computeConfirmedSpeedMs(first, second, sample) : 0;
+  return {
+    maxSpeedMs: Math.max(state.maxSpeedMs, confirmedSpeedMs),
+    recentSamples: [...state.recentSamples.slice(-1), sample],
+  };
 }

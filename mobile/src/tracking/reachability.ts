@@ -2,8 +2,8 @@ import { computeUncertaintyM, type NormalizedFix } from './fix';
 import { computeDistanceM } from './geodesy';
 import { MAX_SPEED_MS } from './thresholds';
 
-/** About half of gravity: more than a passenger vehicle sustains. */
-const MAX_ACCELERATION_MS2 = 5;
+/** Enough to gain speed at 4 m/s² for half of an interval and lose it again in the other half. */
+const MAX_ACCELERATION_MS2 = 2;
 
 /**
  * Whether the device can travel between two fixes in `intervalS`, accelerating from the greatest of

@@ -1,13 +1,10 @@
 import type { Fix } from './fix';
-import { MAX_INTERVAL_S } from './thresholds';
+import { GOOD_ACCURACY_M, MAX_INTERVAL_S } from './thresholds';
 
 export type SignalQuality = 'none' | 'weak' | 'good';
 
 /** The signal is lost after this many milliseconds without a fix. */
 export const SIGNAL_TIMEOUT_MS = MAX_INTERVAL_S * 1000;
-
-/** Phones report 3 to 15 m under open sky. */
-const GOOD_ACCURACY_M = 15;
 
 /** Rates the newest fix. The caller passes null once `SIGNAL_TIMEOUT_MS` has passed without one. */
 export function getSignalQuality(fix: Fix | null): SignalQuality {

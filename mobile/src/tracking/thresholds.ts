@@ -12,3 +12,6 @@ export const MAX_INTERVAL_S = 10;
 
 /** The interval at which the app requests fixes. */
 export const NOMINAL_INTERVAL_S = 1;
+
+/** Phones report 3 to 15 m under open sky. A larger radius means a weak signal. */
+export const GOOD_ACCURACY_M = 15;

@@ -1,7 +1,7 @@
 import { addDistance, createDistanceState, type DistanceState } from './distance';
 import { filterFirstFix, INITIAL_FIRST_FIX, RESOLVED_FIRST_FIX, type FirstFixState } from './firstFix';
 import { normalizeFix, type Fix } from './fix';
-import { closeGap, createGapState, extendGap, type GapState } from './gapEstimate';
+import { closeGap, createGapState, extendGap, type GapState, type GapUpdate } from './gapEstimate';
 import { createMaxSpeedState, updateMaxSpeed, type MaxSpeedState } from './maxSpeed';
 import { INITIAL_SPEED, resolveSpeed, type SpeedState } from './speed';
 import { IDLE_SPEED_MS } from './thresholds';
@@ -67,7 +67,18 @@ function trackEach<T>(
   return { state, points };
 }
 
-function trackValidFix(state: TrackerState, fix: ValidFix): TrackerUpdate {
+/** The estimated points of one gap form a segment of their own. */
+function applyGapUpdate(state: TrackerState, { state: gap, vertices }: GapUpdate): TrackerUpdate {
+  const isSegmentEstimated = state.gap.vertex !== null && isEstimatedPoint(state.gap.vertex);
+  const segmentIndex = state.segmentIndex + (vertices.length > 0 && !isSegmentEstimated ? 1 : 0);
+  return {
+    state: { ...state, gap, segmentIndex },
+    points: vertices.map((vertex) => createTrackPoint(vertex, segmentIndex)),
+  };
+}
+
+function trackValidFix(previous: TrackerState, fix: ValidFix): TrackerUpdate {
+  const { state, points } = applyGapUpdate(previous, closeGap(previous.gap, fix));
   const { state: speed, sample } = resolveSpeed(state.speed, fix);
   const segmentIndex = state.segmentIndex + (fix.transition === 'continuous' ? 0 : 1);
   return {
@@ -75,33 +86,20 @@ function trackValidFix(state: TrackerState, fix: ValidFix): TrackerUpdate {
       ...state,
       speed,
       distance: addDistance(state.distance, sample),
-      gap: closeGap(state.gap, sample),
       maxSpeed: updateMaxSpeed(state.maxSpeed, sample),
       movingS: state.movingS + (sample.speedMs >= IDLE_SPEED_MS ? sample.intervalS : 0),
       segmentIndex,
     },
-    points: [createTrackPoint(sample, segmentIndex)],
-  };
-}
-
-function trackAccurateFix(state: TrackerState, fix: TimedFix): TrackerUpdate {
-  const { state: validation, validFixes } = validateFix(state.validation, fix);
-  return trackEach({ ...state, validation }, validFixes, trackValidFix);
-}
-
-function trackInaccurateFix(state: TrackerState, fix: TimedFix): TrackerUpdate {
-  const { state: gap, usedFixes } = extendGap(state.gap, fix);
-  // The estimated points of one gap form a segment of their own.
-  const isInEstimatedSegment = state.gap.vertex !== null && isEstimatedPoint(state.gap.vertex);
-  const segmentIndex = state.segmentIndex + (usedFixes.length > 0 && !isInEstimatedSegment ? 1 : 0);
-  return {
-    state: { ...state, gap, segmentIndex },
-    points: usedFixes.map((usedFix) => createTrackPoint(usedFix, segmentIndex)),
+    points: [...points, createTrackPoint(sample, segmentIndex)],
   };
 }
 
 function trackTimedFix(state: TrackerState, fix: TimedFix): TrackerUpdate {
-  return isEstimatedPoint(fix) ? trackInaccurateFix(state, fix) : trackAccurateFix(state, fix);
+  if (isEstimatedPoint(fix)) {
+    return applyGapUpdate(state, extendGap(state.gap, fix));
+  }
+  const { state: validation, validFixes } = validateFix(state.validation, fix);
+  return trackEach({ ...state, validation }, validFixes, trackValidFix);
 }
 
 export function createTrackerState(): TrackerState {
