@@ -1,0 +1,54 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+// Expected dates and times in the tests are in this zone and locale.
+process.env.TZ = 'UTC';
+process.env.LC_ALL = 'en_GB.UTF-8';
+
+/** Prefixes of the packages that ship ES modules or untransformed source. */
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'd3-',
+  'internmap',
+  'nanoevents',
+  'p-limit',
+  'yocto-queue',
+  'fast-check',
+  'pure-rand',
+];
+const transformIgnorePatterns = [
+  `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+  '/node_modules/@react-native/babel-preset/',
+];
+
+/** Tests that render the app or load a device library run once for each platform. */
+const PLATFORM_TESTS = ['<rootDir>/tests/{acceptance,screens,adapters}/**/*.test.{ts,tsx}'];
+
+function createPlatformProject(displayName, { watchPlugins, passWithNoTests, ...preset }) {
+  return {
+    ...preset,
+    displayName,
+    testMatch: PLATFORM_TESTS,
+    resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setupPlatform.ts'],
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  // The first rendered test of a run also transforms every route.
+  testTimeout: 240_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testMatch: ['<rootDir>/{mobile,dev,tests}/**/*.test.ts', `!${PLATFORM_TESTS}`],
+      transform: iosPreset.transform,
+      transformIgnorePatterns,
+    },
+    createPlatformProject('ios', iosPreset),
+    createPlatformProject('android', androidPreset),
+  ],
+};
