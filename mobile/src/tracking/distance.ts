@@ -4,7 +4,7 @@
  * the lower bound. The integral of speed, which a receiver measures independently of position, selects
  * the value between them.
  */
-import { exceedsUncertainty } from './fix';
+import { isDrift } from './drift';
 import { computeLengthM, extendPolyline, type Polyline } from './polyline';
 import type { Sample } from './speed';
 import { GOOD_ACCURACY_M } from './thresholds';
@@ -32,11 +32,8 @@ const FINE_SPACING = 0.5;
 /** In uncertainties. A sideways error of one uncertainty lengthens a step of this size by only 3%. */
 const COARSE_SPACING = 4;
 
-/** In uncertainties. A parked receiver does not drift this far, so a larger displacement is travel. */
-const DRIFT_RADIUS = 3;
-
 /** Normal walking speed. Phones report up to a third less than the true speed of a walk. */
-const WALKING_SPEED_MS = 1.3;
+const WALKING_SPEED_MS = 1.4;
 
 /** Long enough for errors to average out; short enough that a speed fault does not affect a whole trip. */
 const LEG_DURATION_S = 300;
@@ -49,7 +46,14 @@ function startLeg(totalM: number, start: Sample): DistanceState {
   const polyline = { lengthM: 0, lastVertex: start };
   return {
     totalM,
-    leg: { start, offsetM: totalM, fine: polyline, coarse: polyline, speedIntegralM: 0, previousSpeedMs: start.speedMs },
+    leg: {
+      start,
+      offsetM: totalM,
+      fine: polyline,
+      coarse: polyline,
+      speedIntegralM: 0,
+      previousSpeedMs: start.speedMs,
+    },
   };
 }
 
@@ -81,11 +85,12 @@ export function addDistance(state: DistanceState, sample: Sample): DistanceState
   if (state.leg === null || sample.transition !== 'continuous') {
     return startLeg(state.totalM, sample);
   }
-  if (!sample.isMovementConfirmed && !exceedsUncertainty(state.leg.fine.lastVertex, sample, DRIFT_RADIUS)) {
+  if (isDrift(state.leg.fine.lastVertex, sample)) {
     return { ...state, leg: { ...state.leg, previousSpeedMs: sample.speedMs } };
   }
   const leg = extendLeg(state.leg, sample);
   const totalM = Math.max(state.totalM, leg.offsetM + computeLegDistanceM(leg, sample));
-  const isLegComplete = leg.coarse.lastVertex === sample && computeIntervalS(leg.start, sample) >= LEG_DURATION_S;
+  const isLegComplete =
+    leg.coarse.lastVertex === sample && computeIntervalS(leg.start, sample) >= LEG_DURATION_S;
   return isLegComplete ? startLeg(totalM, sample) : { totalM, leg };
 }

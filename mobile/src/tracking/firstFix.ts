@@ -11,7 +11,10 @@ export const INITIAL_FIRST_FIX: FirstFixState = { status: 'waiting' };
 export const RESOLVED_FIRST_FIX: FirstFixState = { status: 'resolved' };
 
 /** Delays the first fix after Start or Resume until the second one shows whether it was cached. */
-export function filterFirstFix(state: FirstFixState, fix: TimedFix): { state: FirstFixState; fixes: TimedFix[] } {
+export function filterFirstFix(
+  state: FirstFixState,
+  fix: TimedFix,
+): { state: FirstFixState; fixes: TimedFix[] } {
   if (state.status === 'resolved') {
     return { state, fixes: [fix] };
   }
@@ -23,5 +26,8 @@ export function filterFirstFix(state: FirstFixState, fix: TimedFix): { state: Fi
     // Either fix can be the wrong one, so the next fix decides.
     return { state: { status: 'pending', fix }, fixes: [] };
   }
-  return { state: RESOLVED_FIRST_FIX, fixes: intervalS > MAX_INTERVAL_S ? [fix] : [state.fix, fix] };
+  return {
+    state: RESOLVED_FIRST_FIX,
+    fixes: intervalS > MAX_INTERVAL_S ? [fix] : [state.fix, fix],
+  };
 }

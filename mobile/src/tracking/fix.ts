@@ -47,10 +47,18 @@ export function computeUncertaintyM(from: NormalizedFix, to: NormalizedFix): num
 }
 
 /** Whether two fixes are more than `multiple` times their uncertainty apart. */
-export function exceedsUncertainty(from: NormalizedFix, to: NormalizedFix, multiple: number): boolean {
+export function exceedsUncertainty(
+  from: NormalizedFix,
+  to: NormalizedFix,
+  multiple: number,
+): boolean {
   return computeDistanceM(from, to) > multiple * computeUncertaintyM(from, to);
 }
 
 export function reportsMovement(fix: Fix): boolean {
   return fix.speedMs !== null && fix.speedMs >= IDLE_SPEED_MS;
+}
+
+export function isAccurate(fix: Pick<NormalizedFix, 'accuracyM'>): boolean {
+  return fix.accuracyM <= MAX_ACCURACY_M;
 }

@@ -1,6 +1,5 @@
-import { computeUncertaintyM, exceedsUncertainty, reportsMovement } from './fix';
+import { computeUncertaintyM, exceedsUncertainty, isAccurate, reportsMovement } from './fix';
 import { computeDistanceM } from './geodesy';
-import { MAX_ACCURACY_M, MAX_INTERVAL_S } from './thresholds';
 import { computeIntervalS, type TimedFix } from './timeline';
 import type { ValidFix } from './validation';
 
@@ -30,24 +29,28 @@ export function createGapState(totalM: number): GapState {
   return { totalM, committedM: totalM, vertex: null, candidate: null };
 }
 
-function hasPlausibleSpeed(from: TimedFix, to: TimedFix): boolean {
-  const speedMs = Math.max(MAX_GROUND_SPEED_MS, from.speedMs ?? 0, to.speedMs ?? 0);
-  return computeDistanceM(from, to) <= speedMs * computeIntervalS(from, to) + computeUncertaintyM(from, to);
+/** Whether the step fits the greatest of the fixes' reported speeds and `assumedSpeedMs`. */
+function fitsSpeed(from: TimedFix, to: TimedFix, assumedSpeedMs: number): boolean {
+  const speedMs = Math.max(assumedSpeedMs, from.speedMs ?? 0, to.speedMs ?? 0);
+  return (
+    computeDistanceM(from, to) <=
+    speedMs * computeIntervalS(from, to) + computeUncertaintyM(from, to)
+  );
 }
 
-/** False when a parked device can explain the step. */
-function isTravel(from: TimedFix, to: TimedFix): boolean {
-  return exceedsUncertainty(from, to, GAP_SPACING) || (reportsMovement(from) && reportsMovement(to));
+function isNewPosition(previous: TimedFix | null, fix: TimedFix): boolean {
+  return previous === null || exceedsUncertainty(previous, fix, GAP_SPACING);
 }
 
 /** Whether the route turns by more than a right angle at `via`, by the law of cosines. */
 function isReversal(from: TimedFix, via: TimedFix, to: TimedFix): boolean {
-  return computeDistanceM(from, to) < Math.hypot(computeDistanceM(from, via), computeDistanceM(via, to));
+  return (
+    computeDistanceM(from, to) < Math.hypot(computeDistanceM(from, via), computeDistanceM(via, to))
+  );
 }
 
 function addVertex(state: GapState, fix: TimedFix): GapState {
-  const stepM = state.vertex !== null && isTravel(state.vertex, fix) ? computeDistanceM(state.vertex, fix) : 0;
-  const committedM = state.committedM + stepM;
+  const committedM = state.committedM + computeDistanceM(state.vertex ?? fix, fix);
   return { totalM: Math.max(state.totalM, committedM), committedM, vertex: fix, candidate: null };
 }
 
@@ -60,46 +63,65 @@ function resolveCandidate(state: GapState, nextFix: TimedFix): GapUpdate {
   return { state: addVertex(state, candidate), vertices: [candidate] };
 }
 
-function isNewPosition(previous: TimedFix | null, fix: TimedFix): boolean {
-  return previous === null || exceedsUncertainty(previous, fix, GAP_SPACING);
-}
-
-/** Only satellite positioning reports a speed, so such a fix needs no confirmation. */
-function addSatelliteFix(previous: GapState, fix: TimedFix): GapUpdate {
+/** For a fix whose reported speed confirms the step to it. */
+function addConfirmedFix(previous: GapState, fix: TimedFix): GapUpdate {
   const { state, vertices } = resolveCandidate(previous, fix);
   const extended = addVertex(state, fix);
-  return isNewPosition(state.vertex, fix)
-    ? { state: extended, vertices: [...vertices, fix] }
-    : { state: { ...state, totalM: extended.totalM }, vertices };
+  if (isNewPosition(state.vertex, fix)) {
+    return { state: extended, vertices: [...vertices, fix] };
+  }
+  const hasPendingDistance = state.vertex !== null && reportsMovement(state.vertex);
+  return { state: hasPendingDistance ? { ...state, totalM: extended.totalM } : state, vertices };
 }
 
-function addNetworkFix(previous: GapState, fix: TimedFix): GapUpdate {
+/** For a fix that only a later fix can confirm. */
+function addCandidate(previous: GapState, fix: TimedFix): GapUpdate {
   if (!isNewPosition(previous.candidate ?? previous.vertex, fix)) {
     return { state: previous, vertices: [] };
   }
   const { state, vertices } = resolveCandidate(previous, fix);
-  return { state: { ...state, candidate: isNewPosition(state.vertex, fix) ? fix : null }, vertices };
+  return {
+    state: { ...state, candidate: isNewPosition(state.vertex, fix) ? fix : null },
+    vertices,
+  };
 }
 
-/** Extends the estimate with a fix that is too inaccurate to be valid. */
+/** Extends the estimate with an inaccurate fix from inside a gap. */
 export function extendGap(state: GapState, fix: TimedFix): GapUpdate {
   const { vertex } = state;
   if (vertex === null) {
     return { state: addVertex(state, fix), vertices: [fix] };
   }
-  // Until the interval limit has passed, the next valid fix can still measure this stretch.
-  const isInGap = vertex.accuracyM > MAX_ACCURACY_M || computeIntervalS(vertex, fix) > MAX_INTERVAL_S;
-  if (!isInGap || !hasPlausibleSpeed(vertex, fix)) {
+  if (!fitsSpeed(vertex, fix, MAX_GROUND_SPEED_MS)) {
     return { state, vertices: [] };
   }
-  return reportsMovement(fix) ? addSatelliteFix(state, fix) : addNetworkFix(state, fix);
+  const isConfirmed = reportsMovement(fix) && fitsSpeed(vertex, fix, 0);
+  return isConfirmed ? addConfirmedFix(state, fix) : addCandidate(state, fix);
+}
+
+/** Whether the step to a valid fix is travel that the measured distance omits. */
+function isUnmeasuredTravel(vertex: TimedFix, fix: ValidFix): boolean {
+  switch (fix.transition) {
+    case 'gap':
+      // An inaccurate vertex means that the device has already left the start of the gap.
+      return (
+        isNewPosition(vertex, fix) || [vertex, fix].some(reportsMovement) || !isAccurate(vertex)
+      );
+    case 'start':
+      // The first valid fix often only corrects the inaccurate position before it.
+      return (
+        (isNewPosition(vertex, fix) || reportsMovement(vertex)) &&
+        fitsSpeed(vertex, fix, MAX_GROUND_SPEED_MS)
+      );
+    case 'continuous':
+    case 'jump':
+      return false;
+  }
 }
 
 /** Ends the current gap, if there is one, at a valid fix. */
 export function closeGap(previous: GapState, fix: ValidFix): GapUpdate {
-  const followsInaccurateStart =
-    fix.transition === 'start' && previous.vertex !== null && hasPlausibleSpeed(previous.vertex, fix);
-  if (fix.transition !== 'gap' && !followsInaccurateStart) {
+  if (previous.vertex === null || !isUnmeasuredTravel(previous.vertex, fix)) {
     return { state: { ...previous, vertex: fix, candidate: null }, vertices: [] };
   }
   const { state, vertices } = resolveCandidate(previous, fix);

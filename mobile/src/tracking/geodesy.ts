@@ -13,7 +13,8 @@ export function computeDistanceM(from: Coordinate, to: Coordinate): number {
   const toLat = to.lat * RADIANS_PER_DEGREE;
   const deltaLon = (to.lon - from.lon) * RADIANS_PER_DEGREE;
   const haversine =
-    Math.sin((toLat - fromLat) / 2) ** 2 + Math.cos(fromLat) * Math.cos(toLat) * Math.sin(deltaLon / 2) ** 2;
+    Math.sin((toLat - fromLat) / 2) ** 2 +
+    Math.cos(fromLat) * Math.cos(toLat) * Math.sin(deltaLon / 2) ** 2;
   // Rounding can push the haversine of antipodal coordinates above 1.
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(haversine, 1)));
 }

@@ -1,8 +1,8 @@
-import { normalizeFix, type Fix, type NormalizedFix } from './fix';
+import { isAccurate, normalizeFix, type Fix, type NormalizedFix } from './fix';
 import { INITIAL_SPEED, resolveSpeed, type SpeedState } from './speed';
-import { IDLE_SPEED_MS, MAX_ACCURACY_M, MAX_INTERVAL_S } from './thresholds';
-import { mayFollowClockStep } from './timeline';
-import { INITIAL_VALIDATION, validateFix, type ValidationState } from './validation';
+import { IDLE_SPEED_MS, MAX_INTERVAL_S } from './thresholds';
+import { mayFollowClockStep, type TimedFix } from './timeline';
+import { INITIAL_VALIDATION, isInGap, validateFix, type ValidationState } from './validation';
 
 export interface LiveSpeedState {
   /** The speed to display: never smoothed, derived when missing, and 0 below the idle speed. */
@@ -17,23 +17,25 @@ export function createLiveSpeedState(): LiveSpeedState {
   return { speedMs: 0, fix: null, validation: INITIAL_VALIDATION, speed: INITIAL_SPEED };
 }
 
-/** An invalid fix cannot give a derived speed, so the last speed stays until the valid fixes time out. */
-function getFallbackSpeedMs({ speedMs, validation: { reference } }: LiveSpeedState, fix: Fix): number {
-  return reference !== null && (fix.t - reference.t) / 1000 <= MAX_INTERVAL_S ? speedMs : 0;
-}
-
-function applyFix(state: LiveSpeedState, fix: NormalizedFix): LiveSpeedState {
-  const { state: validation, validFixes } =
-    fix.accuracyM > MAX_ACCURACY_M
-      ? { state: state.validation, validFixes: [] }
-      : validateFix(state.validation, { ...fix, monotonicT: fix.t });
-  let speed = state.speed;
-  let speedMs = fix.speedMs ?? getFallbackSpeedMs(state, fix);
+function computeSpeed(state: LiveSpeedState, fix: TimedFix): Omit<LiveSpeedState, 'fix'> {
+  // An invalid fix gives no derived speed, so the previous speed stays until a gap starts.
+  let speedMs = fix.speedMs ?? (isInGap(state.validation, fix) ? 0 : state.speedMs);
+  if (!isAccurate(fix)) {
+    return { ...state, speedMs };
+  }
+  const { state: validation, validFixes } = validateFix(state.validation, fix);
+  let { speed } = state;
   for (const validFix of validFixes) {
     const update = resolveSpeed(speed, validFix);
     speed = update.state;
     speedMs = update.sample.speedMs;
   }
+  return { speedMs, validation, speed };
+}
+
+function applyFix(state: LiveSpeedState, fix: NormalizedFix): LiveSpeedState {
+  // `t` is monotonic here, because a clock step discards the state.
+  const { speedMs, validation, speed } = computeSpeed(state, { ...fix, monotonicT: fix.t });
   return { speedMs: speedMs < IDLE_SPEED_MS ? 0 : speedMs, fix, validation, speed };
 }
 
@@ -46,7 +48,9 @@ export function updateLiveSpeed(state: LiveSpeedState, rawFix: Fix): LiveSpeedSt
   if (state.fix === null || fix.t > state.fix.t) {
     return applyFix(state, fix);
   }
-  // The clock makes up a shorter step before the signal times out.
+  // After a shorter step, fixes are in order again before the signal times out.
   const isLongStep = (state.fix.t - fix.t) / 1000 >= MAX_INTERVAL_S;
-  return isLongStep && mayFollowClockStep(state.fix, fix) ? applyFix(createLiveSpeedState(), fix) : state;
+  return isLongStep && mayFollowClockStep(state.fix, fix, state.speedMs)
+    ? applyFix(createLiveSpeedState(), fix)
+    : state;
 }

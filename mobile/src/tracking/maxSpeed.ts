@@ -15,12 +15,18 @@ export function createMaxSpeedState(maxSpeedMs: number): MaxSpeedState {
   return { maxSpeedMs, recentSamples: [] };
 }
 
-/** The median speed of three consecutive samples, or 0 if they are idle or contradict each other. */
+/** The speed that three consecutive samples confirm; 0 if they are idle or contradictory. */
 function computeConfirmedSpeedMs(first: Sample, second: Sample, third: Sample): number {
-  const speedsMs = [first.speedMs, second.speedMs, third.speedMs] satisfies [number, number, number];
+  const speedsMs = [first.speedMs, second.speedMs, third.speedMs] satisfies [
+    number,
+    number,
+    number,
+  ];
   const [lowestMs, medianMs, highestMs] = speedsMs.sort((left, right) => left - right);
   const isPlausible = highestMs - lowestMs <= MAX_SPEED_CHANGE_MS2 * computeIntervalS(first, third);
-  return isPlausible && third.isMovementConfirmed && medianMs >= IDLE_SPEED_MS ? medianMs : 0;
+  // One wrong reading raises one reported speed, but one wrong position raises two derived speeds.
+  const speedMs = second.isSpeedDerived ? lowestMs : medianMs;
+  return isPlausible && third.isMovementConfirmed && speedMs >= IDLE_SPEED_MS ? speedMs : 0;
 }
 
 export function updateMaxSpeed(state: MaxSpeedState, sample: Sample): MaxSpeedState {

@@ -12,8 +12,8 @@ export interface PositionTrend {
   readonly isMoving: boolean;
 }
 
-/** A position correction takes one or two steps; movement continues. */
-const MOVEMENT_STEP_COUNT = 3;
+/** Drift and position corrections rarely keep their direction for this many steps. */
+const MOVEMENT_STEP_COUNT = 5;
 
 function startTrend(origin: ValidFix): PositionTrend {
   return { origin, displacementM: 0, stepCount: 0, isMoving: false };

@@ -5,6 +5,7 @@ import type { ValidFix } from './validation';
 /** A valid fix with a speed, reported or derived. */
 export interface Sample extends ValidFix {
   speedMs: number;
+  isSpeedDerived: boolean;
   /** Consecutive reported speeds or positions show movement, which one noisy fix cannot. */
   isMovementConfirmed: boolean;
 }
@@ -21,7 +22,10 @@ const MOVING_FIX_COUNT = 2;
 export const INITIAL_SPEED: SpeedState = { trend: null, movingFixCount: 0 };
 
 /** Chooses between the reported and the derived speed of a valid fix. */
-export function resolveSpeed(state: SpeedState, fix: ValidFix): { state: SpeedState; sample: Sample } {
+export function resolveSpeed(
+  state: SpeedState,
+  fix: ValidFix,
+): { state: SpeedState; sample: Sample } {
   const trend = updateTrend(state.trend, fix);
   const movingFixCount = reportsMovement(fix) ? state.movingFixCount + 1 : 0;
   // Android reports a missing speed as 0.
@@ -29,6 +33,7 @@ export function resolveSpeed(state: SpeedState, fix: ValidFix): { state: SpeedSt
   const sample = {
     ...fix,
     speedMs: reportedSpeedMs ?? fix.derivedSpeedMs,
+    isSpeedDerived: reportedSpeedMs === null,
     isMovementConfirmed: trend.isMoving || movingFixCount >= MOVING_FIX_COUNT,
   };
   return { state: { trend, movingFixCount }, sample };

@@ -1,4 +1,4 @@
-import type { NormalizedFix } from './fix';
+import { computeUncertaintyM, type NormalizedFix } from './fix';
 import { computeDistanceM } from './geodesy';
 import { isReachable } from './reachability';
 import { NOMINAL_INTERVAL_S } from './thresholds';
@@ -44,17 +44,29 @@ function exceedsDeliveryDelay(newest: NormalizedFix, fix: NormalizedFix): boolea
 }
 
 /** Whether a backdated fix can be the successor of `newest` on a clock that was set back. */
-export function mayFollowClockStep(newest: NormalizedFix, fix: NormalizedFix): boolean {
-  return exceedsDeliveryDelay(newest, fix) || isReachable(newest, fix, NOMINAL_INTERVAL_S);
+export function mayFollowClockStep(
+  newest: NormalizedFix,
+  fix: NormalizedFix,
+  observedSpeedMs: number,
+): boolean {
+  return (
+    exceedsDeliveryDelay(newest, fix) ||
+    isReachable(newest, fix, NOMINAL_INTERVAL_S, observedSpeedMs)
+  );
 }
 
 /** A repeated batch leads up to the newest position; after a clock step, fixes start there and lead away. */
 function isClockStep(newest: TimedFix, { first, last, fixCount }: BackdatedRun): boolean {
-  if (fixCount < CLOCK_STEP_FIX_COUNT || !mayFollowClockStep(newest, first)) {
+  if (fixCount < CLOCK_STEP_FIX_COUNT) {
     return false;
   }
-  const leadsAway = computeDistanceM(newest, last) > computeDistanceM(newest, first) + last.accuracyM;
-  return leadsAway || exceedsDeliveryDelay(newest, first);
+  // The mean step of the run stands for one interval, whatever the fix rate and the reported speed.
+  const meanStepM = computeDistanceM(first, last) / (fixCount - 1);
+  const startsAtNewest = mayFollowClockStep(newest, first, meanStepM / NOMINAL_INTERVAL_S);
+  const leadsAway =
+    computeDistanceM(newest, last) >
+    computeDistanceM(newest, first) + computeUncertaintyM(first, last);
+  return exceedsDeliveryDelay(newest, first) || (startsAtNewest && leadsAway);
 }
 
 interface TimelineUpdate {
@@ -79,7 +91,10 @@ export function advanceTimeline(state: TimelineState, fix: NormalizedFix): Timel
   }
   const backdatedRun = extendRun(state.backdatedRun, fix);
   if (isClockStep(newest, backdatedRun)) {
-    return acceptFix(fix, newest.monotonicT + NOMINAL_INTERVAL_S * 1000 + (fix.t - backdatedRun.first.t));
+    return acceptFix(
+      fix,
+      newest.monotonicT + NOMINAL_INTERVAL_S * 1000 + (fix.t - backdatedRun.first.t),
+    );
   }
   return { state: { newest, backdatedRun }, timedFix: null };
 }

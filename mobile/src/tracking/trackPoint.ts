@@ -1,5 +1,4 @@
-import type { NormalizedFix } from './fix';
-import { MAX_ACCURACY_M } from './thresholds';
+import { isAccurate, type NormalizedFix } from './fix';
 
 /** A stored fix. Every number is finite, `speedMs` is at least 0 and `headingDeg` is in [0, 360). */
 export interface TrackPoint {
@@ -21,5 +20,5 @@ export function createTrackPoint(fix: NormalizedFix, segmentIndex: number): Trac
 
 /** True for an inaccurate fix, which only the gap estimate uses. */
 export function isEstimatedPoint(point: Pick<TrackPoint, 'accuracyM'>): boolean {
-  return point.accuracyM > MAX_ACCURACY_M;
+  return !isAccurate(point);
 }

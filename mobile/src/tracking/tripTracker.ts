@@ -1,13 +1,24 @@
 import { addDistance, createDistanceState, type DistanceState } from './distance';
-import { filterFirstFix, INITIAL_FIRST_FIX, RESOLVED_FIRST_FIX, type FirstFixState } from './firstFix';
-import { normalizeFix, type Fix } from './fix';
+import {
+  filterFirstFix,
+  INITIAL_FIRST_FIX,
+  RESOLVED_FIRST_FIX,
+  type FirstFixState,
+} from './firstFix';
+import { isAccurate, normalizeFix, type Fix } from './fix';
 import { closeGap, createGapState, extendGap, type GapState, type GapUpdate } from './gapEstimate';
 import { createMaxSpeedState, updateMaxSpeed, type MaxSpeedState } from './maxSpeed';
 import { INITIAL_SPEED, resolveSpeed, type SpeedState } from './speed';
 import { IDLE_SPEED_MS } from './thresholds';
 import { advanceTimeline, INITIAL_TIMELINE, type TimedFix, type TimelineState } from './timeline';
 import { createTrackPoint, isEstimatedPoint, type TrackPoint } from './trackPoint';
-import { INITIAL_VALIDATION, validateFix, type ValidationState, type ValidFix } from './validation';
+import {
+  INITIAL_VALIDATION,
+  isInGap,
+  validateFix,
+  type ValidationState,
+  type ValidFix,
+} from './validation';
 
 export interface TrackTotals {
   distanceM: number;
@@ -95,11 +106,14 @@ function trackValidFix(previous: TrackerState, fix: ValidFix): TrackerUpdate {
 }
 
 function trackTimedFix(state: TrackerState, fix: TimedFix): TrackerUpdate {
-  if (isEstimatedPoint(fix)) {
-    return applyGapUpdate(state, extendGap(state.gap, fix));
+  if (isAccurate(fix)) {
+    const { state: validation, validFixes } = validateFix(state.validation, fix);
+    return trackEach({ ...state, validation }, validFixes, trackValidFix);
   }
-  const { state: validation, validFixes } = validateFix(state.validation, fix);
-  return trackEach({ ...state, validation }, validFixes, trackValidFix);
+  // Outside a gap, the next valid fix measures this stretch.
+  return isInGap(state.validation, fix)
+    ? applyGapUpdate(state, extendGap(state.gap, fix))
+    : { state, points: [] };
 }
 
 export function createTrackerState(): TrackerState {
@@ -140,7 +154,10 @@ export function endSegment(state: TrackerState): TrackerState {
 }
 
 /** Continues a trip from its last stored point after the process has restarted. */
-export function restoreTrackerState(totals: TrackTotals, lastPoint: TrackPoint | null): TrackerState {
+export function restoreTrackerState(
+  totals: TrackTotals,
+  lastPoint: TrackPoint | null,
+): TrackerState {
   const state = createStateFromTotals(totals);
   if (lastPoint === null) {
     return state;

@@ -43,7 +43,12 @@ function linkFix(previous: TimedFix | null, fix: TimedFix, observedSpeedMs: numb
   if (intervalS > MAX_INTERVAL_S) {
     return { ...unlinkedFix, transition: 'gap' };
   }
-  return { ...fix, transition: 'continuous', intervalS, derivedSpeedMs: computeDistanceM(previous, fix) / intervalS };
+  return {
+    ...fix,
+    transition: 'continuous',
+    intervalS,
+    derivedSpeedMs: computeDistanceM(previous, fix) / intervalS,
+  };
 }
 
 /** Returns the rejected fixes as valid ones if they form one continuous track, and otherwise none. */
@@ -58,7 +63,7 @@ function findConsensus(reference: ValidFix | null, rejectedFixes: readonly Timed
   for (const fix of rejectedFixes) {
     linkedFixes.push(linkFix(linkedFixes.at(-1) ?? reference, fix, netSpeedMs));
   }
-  return linkedFixes.slice(1).every((fix) => fix.transition !== 'jump') ? linkedFixes : [];
+  return linkedFixes.slice(1).every((fix) => fix.transition === 'continuous') ? linkedFixes : [];
 }
 
 /** Rejects a fix that the device cannot have reached. `fix` must be accurate and later than earlier ones. */
@@ -72,7 +77,15 @@ export function validateFix(state: ValidationState, fix: TimedFix): ValidationUp
   const validFixes = findConsensus(reference, rejectedFixes);
   const newReference = validFixes.at(-1);
   return {
-    state: newReference ? { reference: newReference, rejectedFixes: [] } : { reference, rejectedFixes },
+    state: newReference
+      ? { reference: newReference, rejectedFixes: [] }
+      : { reference, rejectedFixes },
     validFixes,
   };
+}
+
+/** Whether `fix` comes more than the interval limit after the newest accurate fix, valid or rejected. */
+export function isInGap({ reference, rejectedFixes }: ValidationState, fix: TimedFix): boolean {
+  const newest = rejectedFixes.at(-1) ?? reference;
+  return newest === null || computeIntervalS(newest, fix) > MAX_INTERVAL_S;
 }
