@@ -1,8 +1,8 @@
 /** Renders every PNG in mobile/assets from mobile/assets/logo.svg. */
+import { chromium } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { chromium } from '@playwright/test';
 
 const ASSET_DIRECTORY = 'mobile/assets';
 
