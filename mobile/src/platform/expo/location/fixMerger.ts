@@ -3,7 +3,7 @@ import type { CancelTimeout, Clock } from '../../clock';
 import type { FixListener } from '../../location';
 
 /** At 1 Hz, a longer interval between two fixes means that fixes are missing between them. */
-const MAX_CONTIGUOUS_INTERVAL_MS = 2_500;
+const MAX_CONTIGUOUS_INTERVAL_MS = 1_500;
 
 /** Android starts its deferred jobs as the app becomes visible; a longer silence means none exist. */
 export const BACKLOG_TIMEOUT_MS = 2_000;
