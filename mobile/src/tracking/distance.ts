@@ -1,8 +1,8 @@
 /**
  * Distance comes from three measures of the same route. A fine polyline follows every bend but also
- * position noise, so it is the upper bound. A coarse polyline ignores noise but cuts corners, so it is
- * the lower bound. The integral of speed, which a receiver measures independently of position, selects
- * the value between them.
+ * position noise, so it is the upper bound. A coarse polyline ignores noise but cuts corners, so it
+ * is the lower bound. The integral of speed, which a receiver measures independently of position,
+ * selects the value between them.
  */
 import { isDrift } from './drift';
 import { computeLengthM, extendPolyline, type Polyline } from './polyline';
@@ -29,13 +29,18 @@ export interface DistanceState {
 /** In uncertainties. This is one accuracy radius, inside which a step is mostly jitter. */
 const FINE_SPACING = 0.5;
 
-/** In uncertainties. A sideways error of one uncertainty lengthens a step of this size by only 3%. */
+/**
+ * In uncertainties. A sideways error of one uncertainty lengthens a step of this size by only 3%.
+ */
 const COARSE_SPACING = 4;
 
 /** Normal walking speed. Phones report up to a third less than the true speed of a walk. */
 const WALKING_SPEED_MS = 1.4;
 
-/** Long enough for errors to average out; short enough that a speed fault does not affect a whole trip. */
+/**
+ * Long enough for errors to average out; short enough that a speed fault does not affect a whole
+ * trip.
+ */
 const LEG_DURATION_S = 300;
 
 export function createDistanceState(totalM: number): DistanceState {
@@ -57,7 +62,10 @@ function startLeg(totalM: number, start: Sample): DistanceState {
   };
 }
 
-/** Reported speed tends to be too low, so only its highest plausible value may overrule good positions. */
+/**
+ * Reported speed tends to be too low, so only its highest plausible value may overrule good
+ * positions.
+ */
 function computeStepSpeedMs(leg: Leg, sample: Sample): number {
   return sample.accuracyM <= GOOD_ACCURACY_M
     ? Math.max(leg.previousSpeedMs, sample.speedMs, WALKING_SPEED_MS)

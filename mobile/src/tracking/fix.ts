@@ -1,7 +1,9 @@
 import { computeDistanceM } from './geodesy';
 import { IDLE_SPEED_MS, MAX_ACCURACY_M, MAX_SPEED_MS } from './thresholds';
 
-/** One position report. `t` is in epoch milliseconds; null means that the device reported no value. */
+/**
+ * One position report. `t` is in epoch milliseconds; null means that the device reported no value.
+ */
 export interface Fix {
   t: number;
   lat: number;
@@ -21,9 +23,13 @@ function isInRange(value: number | null, min: number, max: number): value is num
   return value !== null && value >= min && value <= max;
 }
 
-/** Replaces out-of-range optional values with null. Returns null for a fix without a usable time or position. */
+/**
+ * Replaces out-of-range optional values with null. Returns null for a fix without a usable time or
+ * position.
+ */
 export function normalizeFix(fix: Fix): NormalizedFix | null {
-  // An unreported accuracy does not exceed the limit, so the fix counts as the least accurate valid one.
+  // An unreported accuracy does not exceed the limit, so the fix counts as the least accurate valid
+  // one.
   const accuracyM = fix.accuracyM ?? MAX_ACCURACY_M;
   const hasPosition = isInRange(fix.lat, -90, 90) && isInRange(fix.lon, -180, 180);
   const hasAccuracy = Number.isFinite(accuracyM) && accuracyM > 0;
@@ -41,7 +47,7 @@ export function normalizeFix(fix: Fix): NormalizedFix | null {
   };
 }
 
-/** The distance between two fixes that their position errors alone can explain. */
+/** One uncertainty: the distance between two fixes that their position errors can explain. */
 export function computeUncertaintyM(from: NormalizedFix, to: NormalizedFix): number {
   return from.accuracyM + to.accuracyM;
 }

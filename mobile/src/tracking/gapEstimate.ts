@@ -7,7 +7,9 @@ export interface GapState {
   /** `committedM` plus the pending distance beyond `vertex`. Never decreases. */
   readonly totalM: number;
   readonly committedM: number;
-  /** Where the next straight line starts: the newest valid fix, or an inaccurate fix inside a gap. */
+  /**
+   * Where the next straight line starts: the newest valid fix, or an inaccurate fix inside a gap.
+   */
   readonly vertex: TimedFix | null;
   /** A fix that may come from a distant cell tower or a relocated Wi-Fi access point. */
   readonly candidate: TimedFix | null;
@@ -15,8 +17,8 @@ export interface GapState {
 
 export interface GapUpdate {
   state: GapState;
-  /** The inaccurate fixes that became vertices, oldest first. */
-  vertices: TimedFix[];
+  /** The inaccurate fixes that this update added to the estimate, oldest first. */
+  usedFixes: TimedFix[];
 }
 
 /** In uncertainties. Position errors alone rarely separate two fixes by more. */
@@ -54,35 +56,40 @@ function addVertex(state: GapState, fix: TimedFix): GapState {
   return { totalM: Math.max(state.totalM, committedM), committedM, vertex: fix, candidate: null };
 }
 
-/** The candidate becomes a vertex if the route continues through it to `nextFix`, and is dropped if not. */
+/**
+ * The candidate becomes a vertex if the route continues through it to `nextFix`, and is dropped if
+ * not.
+ */
 function resolveCandidate(state: GapState, nextFix: TimedFix): GapUpdate {
   const { vertex, candidate } = state;
   if (vertex === null || candidate === null || isReversal(vertex, candidate, nextFix)) {
-    return { state: { ...state, candidate: null }, vertices: [] };
+    return { state: { ...state, candidate: null }, usedFixes: [] };
   }
-  return { state: addVertex(state, candidate), vertices: [candidate] };
+  return { state: addVertex(state, candidate), usedFixes: [candidate] };
 }
 
-/** For a fix whose reported speed confirms the step to it. */
+/** For a fix whose reported speed confirms the step to it. A short step stays pending. */
 function addConfirmedFix(previous: GapState, fix: TimedFix): GapUpdate {
-  const { state, vertices } = resolveCandidate(previous, fix);
+  const { state, usedFixes } = resolveCandidate(previous, fix);
   const extended = addVertex(state, fix);
   if (isNewPosition(state.vertex, fix)) {
-    return { state: extended, vertices: [...vertices, fix] };
+    return { state: extended, usedFixes: [...usedFixes, fix] };
   }
-  const hasPendingDistance = state.vertex !== null && reportsMovement(state.vertex);
-  return { state: hasPendingDistance ? { ...state, totalM: extended.totalM } : state, vertices };
+  if (state.vertex !== null && reportsMovement(state.vertex)) {
+    return { state: { ...state, totalM: extended.totalM }, usedFixes: [...usedFixes, fix] };
+  }
+  return { state, usedFixes };
 }
 
 /** For a fix that only a later fix can confirm. */
 function addCandidate(previous: GapState, fix: TimedFix): GapUpdate {
   if (!isNewPosition(previous.candidate ?? previous.vertex, fix)) {
-    return { state: previous, vertices: [] };
+    return { state: previous, usedFixes: [] };
   }
-  const { state, vertices } = resolveCandidate(previous, fix);
+  const { state, usedFixes } = resolveCandidate(previous, fix);
   return {
     state: { ...state, candidate: isNewPosition(state.vertex, fix) ? fix : null },
-    vertices,
+    usedFixes,
   };
 }
 
@@ -90,10 +97,10 @@ function addCandidate(previous: GapState, fix: TimedFix): GapUpdate {
 export function extendGap(state: GapState, fix: TimedFix): GapUpdate {
   const { vertex } = state;
   if (vertex === null) {
-    return { state: addVertex(state, fix), vertices: [fix] };
+    return { state: addVertex(state, fix), usedFixes: [fix] };
   }
   if (!fitsSpeed(vertex, fix, MAX_GROUND_SPEED_MS)) {
-    return { state, vertices: [] };
+    return { state, usedFixes: [] };
   }
   const isConfirmed = reportsMovement(fix) && fitsSpeed(vertex, fix, 0);
   return isConfirmed ? addConfirmedFix(state, fix) : addCandidate(state, fix);
@@ -122,8 +129,8 @@ function isUnmeasuredTravel(vertex: TimedFix, fix: ValidFix): boolean {
 /** Ends the current gap, if there is one, at a valid fix. */
 export function closeGap(previous: GapState, fix: ValidFix): GapUpdate {
   if (previous.vertex === null || !isUnmeasuredTravel(previous.vertex, fix)) {
-    return { state: { ...previous, vertex: fix, candidate: null }, vertices: [] };
+    return { state: { ...previous, vertex: fix, candidate: null }, usedFixes: [] };
   }
-  const { state, vertices } = resolveCandidate(previous, fix);
-  return { state: addVertex(state, fix), vertices };
+  const { state, usedFixes } = resolveCandidate(previous, fix);
+  return { state: addVertex(state, fix), usedFixes };
 }

@@ -1,7 +1,14 @@
 import { isAccurate, normalizeFix, type Fix, type NormalizedFix } from './fix';
+import { SIGNAL_TIMEOUT_MS } from './signal';
 import { INITIAL_SPEED, resolveSpeed, type SpeedState } from './speed';
-import { IDLE_SPEED_MS, MAX_INTERVAL_S } from './thresholds';
-import { mayFollowClockStep, type TimedFix } from './timeline';
+import { IDLE_SPEED_MS } from './thresholds';
+import {
+  advanceTimeline,
+  INITIAL_TIMELINE,
+  mayFollowClockStep,
+  type TimedFix,
+  type TimelineState,
+} from './timeline';
 import { INITIAL_VALIDATION, isInGap, validateFix, type ValidationState } from './validation';
 
 export interface LiveSpeedState {
@@ -9,15 +16,25 @@ export interface LiveSpeedState {
   readonly speedMs: number;
   /** The newest fix with a usable time and position, whatever its accuracy. */
   readonly fix: NormalizedFix | null;
+  readonly timeline: TimelineState;
   readonly validation: ValidationState;
   readonly speed: SpeedState;
 }
 
 export function createLiveSpeedState(): LiveSpeedState {
-  return { speedMs: 0, fix: null, validation: INITIAL_VALIDATION, speed: INITIAL_SPEED };
+  return {
+    speedMs: 0,
+    fix: null,
+    timeline: INITIAL_TIMELINE,
+    validation: INITIAL_VALIDATION,
+    speed: INITIAL_SPEED,
+  };
 }
 
-function computeSpeed(state: LiveSpeedState, fix: TimedFix): Omit<LiveSpeedState, 'fix'> {
+function computeSpeed(
+  state: LiveSpeedState,
+  fix: TimedFix,
+): Omit<LiveSpeedState, 'fix' | 'timeline'> {
   // An invalid fix gives no derived speed, so the previous speed stays until a gap starts.
   let speedMs = fix.speedMs ?? (isInGap(state.validation, fix) ? 0 : state.speedMs);
   if (!isAccurate(fix)) {
@@ -33,10 +50,11 @@ function computeSpeed(state: LiveSpeedState, fix: TimedFix): Omit<LiveSpeedState
   return { speedMs, validation, speed };
 }
 
-function applyFix(state: LiveSpeedState, fix: NormalizedFix): LiveSpeedState {
-  // `t` is monotonic here, because a clock step discards the state.
-  const { speedMs, validation, speed } = computeSpeed(state, { ...fix, monotonicT: fix.t });
-  return { speedMs: speedMs < IDLE_SPEED_MS ? 0 : speedMs, fix, validation, speed };
+/** Unlike a trip, the display accumulates nothing, so one fix is enough evidence. */
+function isClockSetBack(state: LiveSpeedState, fix: NormalizedFix): boolean {
+  // After a shorter step, fixes are in order again before the signal times out.
+  const isLongStep = state.fix !== null && state.fix.t - fix.t >= SIGNAL_TIMEOUT_MS;
+  return isLongStep && mayFollowClockStep(state.timeline, fix);
 }
 
 /** Returns `state` itself for an unusable, duplicate or out-of-order fix. */
@@ -45,12 +63,10 @@ export function updateLiveSpeed(state: LiveSpeedState, rawFix: Fix): LiveSpeedSt
   if (fix === null) {
     return state;
   }
-  if (state.fix === null || fix.t > state.fix.t) {
-    return applyFix(state, fix);
+  const { state: timeline, timedFix } = advanceTimeline(state.timeline, fix);
+  if (timedFix === null) {
+    return isClockSetBack(state, fix) ? updateLiveSpeed(createLiveSpeedState(), fix) : state;
   }
-  // After a shorter step, fixes are in order again before the signal times out.
-  const isLongStep = (state.fix.t - fix.t) / 1000 >= MAX_INTERVAL_S;
-  return isLongStep && mayFollowClockStep(state.fix, fix, state.speedMs)
-    ? applyFix(createLiveSpeedState(), fix)
-    : state;
+  const { speedMs, validation, speed } = computeSpeed(state, timedFix);
+  return { speedMs: speedMs < IDLE_SPEED_MS ? 0 : speedMs, fix, timeline, validation, speed };
 }

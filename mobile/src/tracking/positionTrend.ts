@@ -19,7 +19,9 @@ function startTrend(origin: ValidFix): PositionTrend {
   return { origin, displacementM: 0, stepCount: 0, isMoving: false };
 }
 
-/** Distinguishes movement, which keeps its direction from step to step, from drift, which does not. */
+/**
+ * Distinguishes movement, which keeps its direction from step to step, from drift, which does not.
+ */
 export function updateTrend(trend: PositionTrend | null, fix: ValidFix): PositionTrend {
   if (trend === null || fix.transition !== 'continuous') {
     return startTrend(fix);

@@ -16,7 +16,9 @@ export interface SpeedState {
   readonly movingFixCount: number;
 }
 
-/** A parked receiver reports isolated speeds above the idle speed, but rarely this many in a row. */
+/**
+ * A parked receiver reports isolated speeds above the idle speed, but rarely this many in a row.
+ */
 const MOVING_FIX_COUNT = 2;
 
 export const INITIAL_SPEED: SpeedState = { trend: null, movingFixCount: 0 };

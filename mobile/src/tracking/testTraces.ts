@@ -78,9 +78,9 @@ export function removeRange(fixes: Fix[], start: number, end: number): Fix[] {
 }
 
 /** Repeatable standard normal values: a Lehmer generator and the Box-Muller transform. */
-export function createNormalGenerator(seed = 20_260_101): () => number {
+function createNormalGenerator(): () => number {
   const modulus = 2 ** 31 - 1;
-  let value = seed;
+  let value = 20_260_101;
   const drawUniform = (): number => {
     value = (value * 48_271) % modulus;
     return value / modulus;
@@ -88,7 +88,9 @@ export function createNormalGenerator(seed = 20_260_101): () => number {
   return () => Math.sqrt(-2 * Math.log(drawUniform())) * Math.cos(2 * Math.PI * drawUniform());
 }
 
-/** Adds a position error of `sigmaM` per axis that keeps the fraction `correlation` from fix to fix. */
+/**
+ * Adds a position error of `sigmaM` per axis that keeps the fraction `correlation` from fix to fix.
+ */
 export function addDrift(fixes: Fix[], sigmaM: number, correlation = 0.9): Fix[] {
   const drawNormal = createNormalGenerator();
   const stepSigmaM = sigmaM * Math.sqrt(1 - correlation ** 2);

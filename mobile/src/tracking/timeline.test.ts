@@ -22,6 +22,12 @@ describe.each([
     expect(trackFixes(delivered)).toMatchObject({ points, distanceM, movingS });
   });
 
+  it('ignores a late batch of fixes that it has not seen', () => {
+    const lateFixes = noisyFixes.slice(340, 400).map((fix) => shiftFix(fix, -0.5));
+    const delivered = [...noisyFixes.slice(0, 400), ...lateFixes, ...noisyFixes.slice(400)];
+    expect(trackFixes(delivered)).toMatchObject({ points, distanceM, movingS });
+  });
+
   it('keeps the distance when two fixes are swapped', () => {
     const delivered = [
       ...fixes.slice(0, 100),
@@ -48,5 +54,17 @@ describe.each([
       mapRange(fixes, 300, 301, (fix) => shiftFix(fix, offsetS)),
     );
     expect(totalDistanceM).toBeCloseTo(600 * speedMs, -1);
+  });
+});
+
+describe('a late batch that repeats exactly one lap', () => {
+  it('is not mistaken for a clock step', () => {
+    const laps = buildTrace({
+      durationS: 300,
+      speedMs: 4,
+      getHeadingDeg: (elapsedS) => 3.6 * elapsedS,
+    });
+    const delivered = [...laps.slice(0, 200), ...laps.slice(100)];
+    expect(trackFixes(delivered).distanceM).toBe(trackFixes(laps).distanceM);
   });
 });

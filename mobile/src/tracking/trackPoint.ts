@@ -1,6 +1,8 @@
 import { isAccurate, type NormalizedFix } from './fix';
 
-/** A stored fix. Every number is finite, `speedMs` is at least 0 and `headingDeg` is in [0, 360). */
+/**
+ * A stored fix. Every number is finite, `speedMs` is at least 0 and `headingDeg` is in [0, 360).
+ */
 export interface TrackPoint {
   t: number;
   lat: number;

@@ -113,6 +113,13 @@ describe('restoreTrackerState', () => {
     expect(result.points[0]?.segmentIndex).toBe(1);
   });
 
+  it('does not count the estimate twice when the restart is inside a gap', () => {
+    const fixes = mapRange(drive, 31, 90, (fix) => ({ ...fix, accuracyM: 100 }));
+    const before = trackFixes(fixes.slice(0, 70));
+    const stateInGap = restoreTrackerState(before, before.points.at(-1) ?? null);
+    expect(trackFixes(fixes.slice(70), stateInGap).totalDistanceM).toBeCloseTo(1200);
+  });
+
   it('does not count redelivered fixes twice', () => {
     expect(trackFixes(drive, restoredState).totalDistanceM).toBeCloseTo(1200);
   });

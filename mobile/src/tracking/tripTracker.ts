@@ -11,7 +11,7 @@ import { createMaxSpeedState, updateMaxSpeed, type MaxSpeedState } from './maxSp
 import { INITIAL_SPEED, resolveSpeed, type SpeedState } from './speed';
 import { IDLE_SPEED_MS } from './thresholds';
 import { advanceTimeline, INITIAL_TIMELINE, type TimedFix, type TimelineState } from './timeline';
-import { createTrackPoint, isEstimatedPoint, type TrackPoint } from './trackPoint';
+import { createTrackPoint, type TrackPoint } from './trackPoint';
 import {
   INITIAL_VALIDATION,
   isInGap,
@@ -39,6 +39,7 @@ export interface TrackerState {
   readonly movingS: number;
   /** The segment of the newest point; -1 before the first point. */
   readonly segmentIndex: number;
+  readonly isSegmentEstimated: boolean;
 }
 
 interface TrackerUpdate {
@@ -60,6 +61,7 @@ function createStateFromTotals(totals: TrackTotals): TrackerState {
     maxSpeed: createMaxSpeedState(totals.maxSpeedMs),
     movingS: totals.movingS,
     segmentIndex: -1,
+    isSegmentEstimated: false,
   };
 }
 
@@ -79,12 +81,14 @@ function trackEach<T>(
 }
 
 /** The estimated points of one gap form a segment of their own. */
-function applyGapUpdate(state: TrackerState, { state: gap, vertices }: GapUpdate): TrackerUpdate {
-  const isSegmentEstimated = state.gap.vertex !== null && isEstimatedPoint(state.gap.vertex);
-  const segmentIndex = state.segmentIndex + (vertices.length > 0 && !isSegmentEstimated ? 1 : 0);
+function applyGapUpdate(state: TrackerState, { state: gap, usedFixes }: GapUpdate): TrackerUpdate {
+  if (usedFixes.length === 0) {
+    return { state: { ...state, gap }, points: [] };
+  }
+  const segmentIndex = state.segmentIndex + (state.isSegmentEstimated ? 0 : 1);
   return {
-    state: { ...state, gap, segmentIndex },
-    points: vertices.map((vertex) => createTrackPoint(vertex, segmentIndex)),
+    state: { ...state, gap, segmentIndex, isSegmentEstimated: true },
+    points: usedFixes.map((fix) => createTrackPoint(fix, segmentIndex)),
   };
 }
 
@@ -100,6 +104,7 @@ function trackValidFix(previous: TrackerState, fix: ValidFix): TrackerUpdate {
       maxSpeed: updateMaxSpeed(state.maxSpeed, sample),
       movingS: state.movingS + (sample.speedMs >= IDLE_SPEED_MS ? sample.intervalS : 0),
       segmentIndex,
+      isSegmentEstimated: false,
     },
     points: [...points, createTrackPoint(sample, segmentIndex)],
   };
@@ -121,8 +126,8 @@ export function createTrackerState(): TrackerState {
 }
 
 /**
- * Adds one fix to a trip. Its point is returned at once, except for a fix that later ones must confirm,
- * such as the first after Start or Resume.
+ * Adds one fix to a trip. Its point is returned at once, except for a fix that later ones must
+ * confirm, such as the first after Start or Resume.
  */
 export function trackFix(state: TrackerState, fix: Fix): TrackerUpdate {
   const normalizedFix = normalizeFix(fix);
@@ -147,7 +152,9 @@ export function getTrackTotals(state: TrackerState): TrackTotals {
   };
 }
 
-/** For Pause: the next fix starts a new segment and adds no distance, gap distance or moving time. */
+/**
+ * For Pause: the next fix starts a new segment and adds no distance, gap distance or moving time.
+ */
 export function endSegment(state: TrackerState): TrackerState {
   const { timeline, segmentIndex } = state;
   return { ...createStateFromTotals(getTrackTotals(state)), timeline, segmentIndex };

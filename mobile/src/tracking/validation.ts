@@ -3,14 +3,19 @@ import { isReachable } from './reachability';
 import { MAX_INTERVAL_S } from './thresholds';
 import { computeIntervalS, type TimedFix } from './timeline';
 
-/** How a valid fix follows the previous one. Only a continuous step adds distance and moving time. */
-export type Transition = 'start' | 'continuous' | 'gap' | 'jump';
+/**
+ * How a valid fix follows the previous one. Only a continuous step adds distance and moving time.
+ */
+type Transition = 'start' | 'continuous' | 'gap' | 'jump';
 
 export interface ValidFix extends TimedFix {
   transition: Transition;
   /** Time since the previous valid fix; 0 unless the transition is continuous. */
   intervalS: number;
-  /** Distance from the previous valid fix divided by `intervalS`; 0 unless the transition is continuous. */
+  /**
+   * Distance from the previous valid fix divided by `intervalS`; 0 unless the transition is
+   * continuous.
+   */
   derivedSpeedMs: number;
 }
 
@@ -51,7 +56,9 @@ function linkFix(previous: TimedFix | null, fix: TimedFix, observedSpeedMs: numb
   };
 }
 
-/** Returns the rejected fixes as valid ones if they form one continuous track, and otherwise none. */
+/**
+ * Returns the rejected fixes as valid ones if they form one continuous track, and otherwise none.
+ */
 function findConsensus(reference: ValidFix | null, rejectedFixes: readonly TimedFix[]): ValidFix[] {
   const first = rejectedFixes[0];
   const last = rejectedFixes[CONSENSUS_FIX_COUNT - 1];
@@ -66,7 +73,10 @@ function findConsensus(reference: ValidFix | null, rejectedFixes: readonly Timed
   return linkedFixes.slice(1).every((fix) => fix.transition === 'continuous') ? linkedFixes : [];
 }
 
-/** Rejects a fix that the device cannot have reached. `fix` must be accurate and later than earlier ones. */
+/**
+ * Rejects a fix that the device cannot have reached. `fix` must be accurate and later than earlier
+ * ones.
+ */
 export function validateFix(state: ValidationState, fix: TimedFix): ValidationUpdate {
   const { reference } = state;
   const linkedFix = linkFix(reference, fix, reference?.derivedSpeedMs ?? 0);
@@ -84,7 +94,10 @@ export function validateFix(state: ValidationState, fix: TimedFix): ValidationUp
   };
 }
 
-/** Whether `fix` comes more than the interval limit after the newest accurate fix, valid or rejected. */
+/**
+ * Whether `fix` comes more than the interval limit after the newest accurate fix, valid or
+ * rejected.
+ */
 export function isInGap({ reference, rejectedFixes }: ValidationState, fix: TimedFix): boolean {
   const newest = rejectedFixes.at(-1) ?? reference;
   return newest === null || computeIntervalS(newest, fix) > MAX_INTERVAL_S;
