@@ -10,11 +10,20 @@ const PLATFORMS = ['android', 'ios'];
 const ENTRY_SOURCE = '/mobile/index.ts';
 const DEVELOPMENT_SOURCE_PATTERN = /^\/(dev|tests|e2e)\/|^\/mobile\/.*\.test\.tsx?$/;
 
+/** Metro writes an index source map, with one section for each module. */
+interface IndexSourceMap {
+  sections: { map: { sources: string[] } }[];
+}
+
+function readSources(mapPath: string): string[] {
+  const { sections } = JSON.parse(readFileSync(mapPath, 'utf8')) as IndexSourceMap;
+  return sections.flatMap((section) => section.map.sources);
+}
+
 function checkBundle(outputDirectory: string, platform: string): void {
-  const sources = globSync(`**/${platform}/*.map`, { cwd: outputDirectory }).flatMap((mapPath) => {
-    const sourceMap = readFileSync(path.join(outputDirectory, mapPath), 'utf8');
-    return (JSON.parse(sourceMap) as { sources: string[] }).sources;
-  });
+  const sources = globSync(path.join(outputDirectory, '**', platform, '*.map')).flatMap(
+    readSources,
+  );
   // Without this, a missing map or another path format would pass as a clean bundle.
   if (!sources.includes(ENTRY_SOURCE)) {
     throw new Error(`The ${platform} source map does not list ${ENTRY_SOURCE}`);
