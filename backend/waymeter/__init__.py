@@ -1,0 +1,3 @@
+"""The Waymeter backup server."""
+
+__version__ = "1.0.0"

@@ -1,0 +1,1 @@
+"""Registration, sign-in, email verification, passwords and account deletion."""

@@ -1,0 +1,1 @@
+"""The change log of each account, its feed and its WebSocket."""

@@ -1,0 +1,1 @@
+"""The settings, speed limits and odometer of each installation of the app."""

@@ -1,0 +1,1 @@
+"""Liveness, readiness and version endpoints."""

@@ -1,0 +1,1 @@
+"""Finished trips and their tracks."""
