@@ -1,0 +1,1 @@
+"""Development tooling. The `waymeter` package never imports it."""
