@@ -24,3 +24,8 @@ export function formatNumber(value: number, decimals = 0): string {
 export function joinQuantity({ value, unit }: Quantity): string {
   return unit ? `${value} ${unit}` : value;
 }
+
+/** Example: `1 trip`, `1,200 trips`. */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}

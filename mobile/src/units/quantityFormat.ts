@@ -37,3 +37,8 @@ export function formatDistance(distanceM: number, preferences: UnitPreferences):
     ? formatShortDistance(distanceM, preferences)
     : formatLongDistance(distanceM, preferences);
 }
+
+export function formatAccuracy(accuracyM: number, preferences: UnitPreferences): Quantity {
+  const { value, unit } = formatShortDistance(accuracyM, preferences);
+  return { value: `±${value}`, unit };
+}

@@ -1,0 +1,50 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { createStylesHook } from '../theme/createStylesHook';
+import { RADIUS, SPACING } from '../theme/tokens';
+import { ThemedText } from './ThemedText';
+
+interface DialogProps extends PropsWithChildren {
+  title: string;
+  /** Called for Android's Back button. */
+  onDismiss(): void;
+}
+
+/** A modal card that is open while it is mounted. */
+export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <View style={styles.card}>
+            <ThemedText variant="heading" role="heading">
+              {title}
+            </ThemedText>
+            {children}
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.lg },
+  card: {
+    width: '100%',
+    maxWidth: 420,
+    gap: SPACING.lg,
+    padding: SPACING.xl,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -1,0 +1,103 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Switch, View } from 'react-native';
+import { createStylesHook } from '../theme/createStylesHook';
+import { SIZE, SPACING } from '../theme/tokens';
+import { useColors } from '../theme/useColors';
+import { Icon, type IconName } from './Icon';
+import { ThemedText } from './ThemedText';
+import { TouchTarget } from './TouchTarget';
+
+interface RowText {
+  label: string;
+  caption?: string;
+  icon?: IconName;
+}
+
+/** A row above a hairline. `children` are its trailing value or controls. */
+export function ListRow({
+  label,
+  caption,
+  icon,
+  children,
+}: PropsWithChildren<RowText>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      {icon && <Icon name={icon} size={20} color="secondaryText" />}
+      <View style={styles.text}>
+        <ThemedText variant="subheading">{label}</ThemedText>
+        {caption !== undefined && (
+          <ThemedText variant="detail" color="secondaryText">
+            {caption}
+          </ThemedText>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+interface LinkRowProps extends RowText {
+  value?: string;
+  onPress(): void;
+}
+
+/** A row that opens a screen or a dialog. */
+export function LinkRow({ value, onPress, ...text }: LinkRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <TouchTarget onPress={() => onPress()}>
+      <ListRow {...text}>
+        {value !== undefined && (
+          <ThemedText variant="detail" color="secondaryText" style={styles.value}>
+            {value}
+          </ThemedText>
+        )}
+        <Icon name="chevron-forward" size={18} color="secondaryText" />
+      </ListRow>
+    </TouchTarget>
+  );
+}
+
+interface SwitchRowProps extends RowText {
+  isOn: boolean;
+  onChange(isOn: boolean): void;
+}
+
+/** `children` are further controls, placed before the switch. */
+export function SwitchRow({
+  isOn,
+  onChange,
+  children,
+  ...text
+}: PropsWithChildren<SwitchRowProps>): ReactElement {
+  const colors = useColors();
+  return (
+    <ListRow {...text}>
+      {children}
+      <Switch
+        aria-label={text.label}
+        value={isOn}
+        onValueChange={onChange}
+        hitSlop={SPACING.md}
+        trackColor={{ true: colors.accent, false: colors.outline }}
+        thumbColor="#FFFFFF"
+      />
+    </ListRow>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZE.row,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '40%', textAlign: 'right' },
+}));
