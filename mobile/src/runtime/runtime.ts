@@ -1,3 +1,7 @@
+import { startAlertMonitor, type AlertMonitor } from '../alerts/alertMonitor';
+import { controlAutomaticTrips } from '../autoTrip/automaticTrips';
+import { startBackup, type Backup } from '../backup/backup';
+import { createWalkRecorder, type WalkRecorder } from '../pedometer/walkRecorder';
 import { monitorAccess } from '../permissions/accessMonitor';
 import type { Services } from '../platform/services';
 import { openCore, type Core } from './core';
@@ -5,7 +9,11 @@ import { controlLocationUpdates } from './locationUpdates';
 import { showTripToasts } from './tripToasts';
 
 /** The app without its screens. It also runs when the OS starts the process to deliver fixes. */
-export type Runtime = Core;
+export interface Runtime extends Core {
+  alerts: AlertMonitor;
+  walkRecorder: WalkRecorder;
+  backup: Backup;
+}
 
 /** Resolves to the one runtime of this process. After a rejection, the next call tries again. */
 export type RuntimeLoader = () => Promise<Runtime>;
@@ -15,7 +23,13 @@ async function startRuntime(services: Services): Promise<Runtime> {
   showTripToasts(core);
   monitorAccess(core);
   controlLocationUpdates(core);
-  return core;
+  controlAutomaticTrips(core);
+  return {
+    ...core,
+    alerts: startAlertMonitor(core),
+    walkRecorder: createWalkRecorder(core),
+    backup: startBackup(core),
+  };
 }
 
 /** Routes fixes to the recorder. The runtime starts with the first fix or the first screen. */

@@ -1,0 +1,1 @@
+export { CompassScreen as default } from '../../src/compass/CompassScreen';

@@ -1,0 +1,1 @@
+export { PedometerScreen as default } from '../../src/pedometer/PedometerScreen';

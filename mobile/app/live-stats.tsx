@@ -1,0 +1,1 @@
+export { LiveStatsScreen as default } from '../src/metrics/LiveStatsScreen';

@@ -1,0 +1,3 @@
+import type { Core } from '../runtime/core';
+
+export function controlAutomaticTrips(_core: Core): void {}

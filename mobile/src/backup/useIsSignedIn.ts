@@ -1,0 +1,4 @@
+/** Whether deleting a record also removes it from a backup. */
+export function useIsSignedIn(): boolean {
+  return false;
+}

@@ -1,0 +1,3 @@
+export function PedometerScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PedometerSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ExpoMapView(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DisplaySection(): null {
+  return null;
+}
