@@ -10,7 +10,7 @@ import { createFakeStepCounter, type FakeStepCounter, type StepHistory } from '.
 import { assertWritable, injectSqlFailures, injectStorageFailures } from './writeFailures';
 
 /** The services that stay real, and that differ between the dev entry and Node. */
-type HostServices = Pick<
+export type HostServices = Pick<
   Services,
   'clock' | 'createUuid' | 'keyValueStorage' | 'openDatabase' | 'secureStorage' | 'serverTransport'
 >;

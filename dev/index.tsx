@@ -1,0 +1,27 @@
+import { createApp } from '@waymeter/mobile/src/createApp';
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { createDeviceStore } from './fakes/deviceState';
+import { createFakeMapView } from './fakes/FakeMapView';
+import { createFakeServices } from './fakes/fakeServices';
+import { createHostServices } from './hostServices';
+import { startSimulator } from './simulator/simulator';
+import { SimulatorFrame } from './simulator/SimulatorFrame';
+
+const device = createDeviceStore({ locationAccess: 'undetermined', motionAccess: 'undetermined' });
+const services = createFakeServices(device, createHostServices());
+const simulator = startSimulator(device, services);
+const App = createApp({ ...services, logError: console.warn }, createFakeMapView(device));
+
+// Browser tests, and developers in the console, drive the simulator through this global.
+Object.assign(globalThis, { simulator });
+
+function DevelopmentApp(): ReactElement {
+  return (
+    <SimulatorFrame simulator={simulator}>
+      <App />
+    </SimulatorFrame>
+  );
+}
+
+registerRootComponent(DevelopmentApp);
