@@ -25,13 +25,15 @@ const transformIgnorePatterns = [
 ];
 
 /** Tests that render the app or load a device library run once for each platform. */
-const PLATFORM_TESTS = ['<rootDir>/tests/{acceptance,screens,adapters}/**/*.test.{ts,tsx}'];
+const PLATFORM_TEST_DIRECTORIES = ['acceptance', 'screens', 'adapters'].map(
+  (name) => `<rootDir>/tests/${name}/`,
+);
 
 function createPlatformProject(displayName, { watchPlugins, passWithNoTests, ...preset }) {
   return {
     ...preset,
     displayName,
-    testMatch: PLATFORM_TESTS,
+    testMatch: PLATFORM_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.{ts,tsx}`),
     resolver: 'react-native-reanimated/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/tests/support/setupPlatform.ts'],
     transformIgnorePatterns,
@@ -44,7 +46,8 @@ module.exports = {
   projects: [
     {
       displayName: 'logic',
-      testMatch: ['<rootDir>/{mobile,dev,tests}/**/*.test.ts', `!${PLATFORM_TESTS}`],
+      testMatch: ['<rootDir>/{mobile,dev,tests}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', ...PLATFORM_TEST_DIRECTORIES],
       transform: iosPreset.transform,
       transformIgnorePatterns,
     },
