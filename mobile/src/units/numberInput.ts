@@ -5,7 +5,7 @@ type NumberParser = (text: string) => number | null;
 
 const DECIMAL_PATTERN = /^[-+]?(\d+[.,]?\d*|[.,]\d+)$/;
 /** Groups of three digits with one separator, then an optional fraction with another one. */
-const GROUPED_PATTERN = /^([1-9]\d{0,2}([.,'’\s])\d{3}(?:\2\d{3})*)((?!\2)[.,]\d*)?$/;
+const GROUPED_PATTERN = /^((?!0\D)\d{1,3}([.,'’\s])\d{3}(?:\2\d{3})*)((?!\2)[.,]\d*)?$/;
 
 /** Reads a number with a decimal point or a decimal comma. */
 export function parseDecimal(text: string): number | null {
@@ -17,6 +17,11 @@ export function parseDecimal(text: string): number | null {
 export function parseGroupedDecimal(text: string): number | null {
   const [, groupedDigits, , fraction = ''] = GROUPED_PATTERN.exec(text.trim()) ?? [];
   return parseDecimal(groupedDigits ? groupedDigits.replace(/\D/g, '') + fraction : text);
+}
+
+function removeUnitSuffix(text: string, unitSymbol: string): string {
+  const hasSuffix = text.toLowerCase().endsWith(unitSymbol.toLowerCase());
+  return hasSuffix ? text.slice(0, text.length - unitSymbol.length) : text;
 }
 
 interface NumberFieldRules {
@@ -39,7 +44,7 @@ export function createNumberSchema({
     .string()
     .trim()
     .min(1, 'Enter a number.')
-    .transform(parseNumber)
+    .transform((text) => parseNumber(removeUnitSuffix(text, unitSymbol)))
     .pipe(
       z
         .number('Use digits, with one point or comma before any decimals.')
