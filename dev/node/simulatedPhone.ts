@@ -1,3 +1,4 @@
+import type { KeyValueStorage } from '@waymeter/mobile/src/platform/keyValueStorage';
 import type { ServerTransport } from '@waymeter/mobile/src/platform/serverTransport';
 import { randomUUID } from 'node:crypto';
 import { createDeviceStore, type DeviceInputs, type DeviceStore } from '../fakes/deviceState';
@@ -18,6 +19,7 @@ export interface PhoneOptions extends Partial<DeviceInputs> {
 export interface SimulatedPhone {
   clock: FakeClock;
   device: DeviceStore;
+  keyValueStorage: KeyValueStorage;
   /** Kills the app's running process, if any, and returns the services of a new one. */
   startProcess(): FakeServices;
 }
@@ -66,5 +68,5 @@ export function createSimulatedPhone({
     return bindToProcess(createFakeServices(device, host, stepHistory), processController.signal);
   }
 
-  return { clock, device, startProcess };
+  return { clock, device, keyValueStorage, startProcess };
 }

@@ -45,8 +45,9 @@ interface LinkRowProps extends RowText {
 /** A row that opens a screen or a dialog. */
 export function LinkRow({ value, onPress, ...text }: LinkRowProps): ReactElement {
   const styles = useStyles();
+  const spokenText = [text.label, text.caption, value].filter(Boolean).join(', ');
   return (
-    <TouchTarget onPress={() => onPress()}>
+    <TouchTarget aria-label={spokenText} onPress={() => onPress()}>
       <ListRow {...text}>
         {value !== undefined && (
           <ThemedText variant="detail" color="secondaryText" style={styles.value}>
