@@ -1,0 +1,1 @@
+export { CustomColorsScreen as default } from '../../../src/displayColors/CustomColorsScreen';

@@ -1,0 +1,1 @@
+export { ColorsScreen as default } from '../../../src/displayColors/ColorsScreen';
