@@ -25,3 +25,13 @@ export function openLimitsStore(storage: KeyValueStorage): Promise<JsonStore<Spe
     initialValue: [],
   });
 }
+
+export function removeLimit(limits: SpeedLimit[], id: string): SpeedLimit[] {
+  return limits.filter((limit) => limit.id !== id);
+}
+
+/** Replaces the limit that has the ID of `limit`, or appends `limit` if there is none. */
+export function upsertLimit(limits: SpeedLimit[], limit: SpeedLimit): SpeedLimit[] {
+  if (!limits.some(({ id }) => id === limit.id)) return [...limits, limit];
+  return limits.map((stored) => (stored.id === limit.id ? limit : stored));
+}

@@ -1,0 +1,1 @@
+export { EditLimitScreen as default } from '../../../src/limits/EditLimitScreen';

@@ -1,0 +1,1 @@
+export { AddLimitScreen as default } from '../../../src/limits/AddLimitScreen';
