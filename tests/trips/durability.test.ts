@@ -12,6 +12,11 @@ const ACTIONS = {
   resetOdometer: (app) => app.odometer.setReading(0),
   failWrites: async (app) => app.phone.device.setState({ areWritesFailing: true }),
   restoreWrites: async (app) => app.phone.device.setState({ areWritesFailing: false }),
+  async driveWithOneFailedWrite(app) {
+    await ACTIONS.failWrites(app);
+    await ACTIONS.drive(app);
+    await ACTIONS.restoreWrites(app);
+  },
 };
 
 /** A kill interrupts its step's action after `microtaskCount` microtasks, often mid-transaction. */
