@@ -33,17 +33,24 @@ export const WALK_TABLE: RecordTable<WalkSession> = {
 export interface WalkRepository extends RecordReader<WalkSession> {
   /** Inserts or updates a running or finished walk. */
   saveWalk(walk: WalkSession): Promise<void>;
+  /** Does the same for each of `walks`, in one transaction. */
+  saveWalks(walks: WalkSession[]): Promise<void>;
   listUnfinishedWalks(): Promise<WalkSession[]>;
   deleteById(id: string): Promise<void>;
 }
 
 export function createWalkRepository(database: Database, onChange: () => void): WalkRepository {
+  async function saveWalks(walks: WalkSession[]): Promise<void> {
+    await database.write(async (sql) => {
+      for (const walk of walks) await upsertRow(sql, WALK_TABLE, walk);
+    });
+    if (walks.some((walk) => walk.state === 'finished')) onChange();
+  }
+
   return {
     ...createRecordReader(database, WALK_TABLE),
-    async saveWalk(walk) {
-      await database.write((sql) => upsertRow(sql, WALK_TABLE, walk));
-      if (walk.state === 'finished') onChange();
-    },
+    saveWalk: (walk) => saveWalks([walk]),
+    saveWalks,
     listUnfinishedWalks() {
       const query = `${buildSelect(WALK_TABLE)} WHERE state = 'recording'`;
       return database.read((sql) => sql.getAllAsync<WalkSession>(query, []));

@@ -1,0 +1,1 @@
+export { StepLengthScreen as default } from '../../src/pedometer/MeasurementScreens';

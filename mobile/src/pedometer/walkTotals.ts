@@ -1,0 +1,26 @@
+import type { Settings } from '../settings/settings';
+import type { WalkSession } from './walkRepository';
+
+const KCAL_PER_STEP_PER_KG = 0.0005;
+
+interface WalkProgress {
+  startEpochMs: number;
+  elapsedMs: number;
+  stepCount: number;
+  peakStepsPerS: number;
+}
+
+export function computeWalkTotals(
+  { startEpochMs, elapsedMs, stepCount, peakStepsPerS }: WalkProgress,
+  { stepLengthM, weightKg }: Pick<Settings, 'stepLengthM' | 'weightKg'>,
+): Omit<WalkSession, 'id' | 'state'> {
+  return {
+    startedAt: new Date(startEpochMs).toISOString(),
+    endedAt: new Date(startEpochMs + elapsedMs).toISOString(),
+    elapsedS: Math.floor(elapsedMs / 1000),
+    steps: stepCount,
+    distanceM: stepCount * stepLengthM,
+    kcal: stepCount * weightKg * KCAL_PER_STEP_PER_KG,
+    maxSpeedMs: peakStepsPerS * stepLengthM,
+  };
+}
