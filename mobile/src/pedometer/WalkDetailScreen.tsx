@@ -44,8 +44,10 @@ function PaceRow({ label, quantity }: { label: string; quantity: Quantity }): Re
 
 function WalkSummary({ walk }: { walk: WalkSession }): ReactElement {
   const settings = useSettings();
-  const averageSpeedMs = walk.elapsedS > 0 ? walk.distanceM / walk.elapsedS : 0;
-  const stepsPerMinute = walk.elapsedS > 0 ? (walk.steps / walk.elapsedS) * 60 : 0;
+  // `elapsedS` is rounded down, which would overstate the rates of a short walk.
+  const durationS = (Date.parse(walk.endedAt) - Date.parse(walk.startedAt)) / 1000;
+  const averageSpeedMs = durationS > 0 ? walk.distanceM / durationS : 0;
+  const stepsPerMinute = durationS > 0 ? (walk.steps / durationS) * 60 : 0;
   return (
     <ScrollContent>
       <View>

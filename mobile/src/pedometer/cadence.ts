@@ -10,19 +10,20 @@ interface StepSample {
 }
 
 export interface Cadence {
-  peakStepsPerS: number;
+  /** The highest rate of any window, or null until the first window is complete. */
+  windowPeakStepsPerS: number | null;
   /** The samples at which a later window can start, oldest first. */
   samples: StepSample[];
 }
 
 export const INITIAL_CADENCE: Cadence = {
-  peakStepsPerS: 0,
+  windowPeakStepsPerS: null,
   samples: [{ elapsedMs: 0, stepCount: 0 }],
 };
 
-function isPlausibleInterval(start: StepSample, end: StepSample): boolean {
-  const durationS = (end.elapsedMs - start.elapsedMs) / 1000;
-  return end.stepCount - start.stepCount <= MAX_STEPS_PER_S * durationS;
+/** Returns steps per second: Infinity for a count that rises in no time. */
+function computeRate(start: StepSample, end: StepSample): number {
+  return (1000 * (end.stepCount - start.stepCount)) / (end.elapsedMs - start.elapsedMs);
 }
 
 /**
@@ -30,15 +31,26 @@ function isPlausibleInterval(start: StepSample, end: StepSample): boolean {
  * of steps is spread over the whole time since the previous sample.
  */
 export function updateCadence(cadence: Cadence, sample: StepSample): Cadence {
-  const candidates = cadence.samples.filter((start) => isPlausibleInterval(start, sample));
-  const windowStart =
-    candidates.findLast((start) => sample.elapsedMs - start.elapsedMs >= WINDOW_MS) ??
-    candidates[0] ??
-    sample;
-  const durationS = Math.max(WINDOW_MS, sample.elapsedMs - windowStart.elapsedMs) / 1000;
-  const stepsPerS = (sample.stepCount - windowStart.stepCount) / durationS;
+  const candidates = cadence.samples.filter(
+    (start) => computeRate(start, sample) <= MAX_STEPS_PER_S,
+  );
+  const windowStart = candidates.findLast(
+    (start) => sample.elapsedMs - start.elapsedMs >= WINDOW_MS,
+  );
+  if (!windowStart) return { ...cadence, samples: [...candidates, sample] };
   return {
-    peakStepsPerS: Math.max(cadence.peakStepsPerS, stepsPerS),
-    samples: [...candidates.filter((start) => start.elapsedMs >= windowStart.elapsedMs), sample],
+    windowPeakStepsPerS: Math.max(
+      cadence.windowPeakStepsPerS ?? 0,
+      computeRate(windowStart, sample),
+    ),
+    samples: [...candidates.slice(candidates.indexOf(windowStart)), sample],
   };
+}
+
+/** Until the samples span one window, their average rate is the peak. */
+export function getPeakStepsPerS({ windowPeakStepsPerS, samples }: Cadence): number {
+  const [firstSample, ...laterSamples] = samples;
+  const lastSample = laterSamples.at(-1);
+  const averageStepsPerS = firstSample && lastSample ? computeRate(firstSample, lastSample) : 0;
+  return windowPeakStepsPerS ?? averageStepsPerS;
 }

@@ -1,10 +1,9 @@
-import type { AppLifecycle } from '../platform/lifecycle';
 import type { Services } from '../platform/services';
 import type { Core } from '../runtime/core';
 import type { RetryingWriter } from '../storage/retryingWriter';
 import { formatCount } from '../units/numberFormat';
 import { formatTimeOfDay } from '../units/timeFormat';
-import { INITIAL_CADENCE, updateCadence } from './cadence';
+import { INITIAL_CADENCE, updateCadence, type Cadence } from './cadence';
 import { readHistoryStepCount } from './stepHistory';
 import type { WalkSession } from './walkRepository';
 import { computeWalkTotals } from './walkTotals';
@@ -17,7 +16,7 @@ const MAX_REST_MS = 10 * 60_000;
 
 interface Continuation {
   endEpochMs: number;
-  peakStepsPerS: number;
+  cadence: Cadence;
 }
 
 /** Follows the OS's step history from `startEpochMs` to the first long rest or `limitEpochMs`. */
@@ -39,7 +38,7 @@ async function findContinuation(
     cadence = updateCadence(cadence, { elapsedMs: toMs - startEpochMs, stepCount });
     fromMs = toMs;
   }
-  return { endEpochMs, peakStepsPerS: cadence.peakStepsPerS };
+  return { endEpochMs, cadence };
 }
 
 /**
@@ -52,12 +51,12 @@ async function completeWalk(
   limitEpochMs: number,
 ): Promise<WalkSession> {
   const startEpochMs = Date.parse(walk.startedAt);
-  const continuation = await findContinuation(services, Date.parse(walk.endedAt), limitEpochMs);
-  const { endEpochMs, peakStepsPerS } = continuation;
+  const storedEpochMs = Date.parse(walk.endedAt);
+  const { endEpochMs, cadence } = await findContinuation(services, storedEpochMs, limitEpochMs);
   const stepCount = await readHistoryStepCount(services, startEpochMs, endEpochMs);
   if (stepCount <= walk.steps) return { ...walk, state: 'finished' };
 
-  const progress = { startEpochMs, elapsedMs: endEpochMs - startEpochMs, stepCount, peakStepsPerS };
+  const progress = { startEpochMs, elapsedMs: endEpochMs - startEpochMs, stepCount, cadence };
   const totals = computeWalkTotals(progress, settings.getState());
   const maxSpeedMs = Math.max(walk.maxSpeedMs, totals.maxSpeedMs);
   return { ...totals, id: walk.id, state: 'finished', maxSpeedMs };
@@ -71,12 +70,13 @@ function describeRecovery(walk: WalkSession, hasRecoveredTrip: boolean): string 
     : `Waymeter closed during a walk. It was saved to History with ${extent}.`;
 }
 
-async function waitUntilForeground(lifecycle: AppLifecycle): Promise<void> {
-  if (lifecycle.isForeground()) return;
-  await new Promise<void>((resolve) => {
+/** Resolves to the time at which the user opens the app, which a launch by the OS can precede. */
+function waitForOpeningTime({ clock, lifecycle }: Services): Promise<number> {
+  if (lifecycle.isForeground()) return Promise.resolve(clock.now());
+  return new Promise((resolve) => {
     const unsubscribe = lifecycle.subscribe(() => {
       unsubscribe();
-      resolve();
+      resolve(clock.now());
     });
   });
 }
@@ -86,11 +86,10 @@ async function waitUntilForeground(lifecycle: AppLifecycle): Promise<void> {
  * first yields, so its result cannot include a walk that starts after the call.
  */
 export async function recoverWalks(core: Core, writer: RetryingWriter<WalkSession>): Promise<void> {
-  const unfinishedWalks = await core.walks.listUnfinishedWalks();
-  // In a launch by the OS, the user may still be walking.
-  await waitUntilForeground(core.services.lifecycle);
-  const limitEpochMs = core.services.clock.now();
-
+  const [unfinishedWalks, limitEpochMs] = await Promise.all([
+    core.walks.listUnfinishedWalks(),
+    waitForOpeningTime(core.services),
+  ]);
   for (const unfinishedWalk of unfinishedWalks) {
     const walk = await completeWalk(core, unfinishedWalk, limitEpochMs);
     if (await writer.writeUpdate(walk)) {

@@ -1,4 +1,5 @@
 import type { Settings } from '../settings/settings';
+import { getPeakStepsPerS, type Cadence } from './cadence';
 import type { WalkSession } from './walkRepository';
 
 const KCAL_PER_STEP_PER_KG = 0.0005;
@@ -7,11 +8,11 @@ interface WalkProgress {
   startEpochMs: number;
   elapsedMs: number;
   stepCount: number;
-  peakStepsPerS: number;
+  cadence: Cadence;
 }
 
 export function computeWalkTotals(
-  { startEpochMs, elapsedMs, stepCount, peakStepsPerS }: WalkProgress,
+  { startEpochMs, elapsedMs, stepCount, cadence }: WalkProgress,
   { stepLengthM, weightKg }: Pick<Settings, 'stepLengthM' | 'weightKg'>,
 ): Omit<WalkSession, 'id' | 'state'> {
   return {
@@ -21,6 +22,6 @@ export function computeWalkTotals(
     steps: stepCount,
     distanceM: stepCount * stepLengthM,
     kcal: stepCount * weightKg * KCAL_PER_STEP_PER_KG,
-    maxSpeedMs: peakStepsPerS * stepLengthM,
+    maxSpeedMs: getPeakStepsPerS(cadence) * stepLengthM,
   };
 }
