@@ -76,7 +76,16 @@ describe('statistics', () => {
 
     app.phone.clock.advanceTime(42_000);
 
-    expect(getState().trip.idleS).toBe(42);
+    expect(getState()).toMatchObject({ stopwatchS: 42, trip: { idleS: 42 } });
+  });
+
+  it('does not count the wait for the next fix as idle time', async () => {
+    await app.recorder.startTrip();
+    await driveFor(5);
+
+    app.phone.clock.advanceTime(3000);
+
+    expect(getState()).toMatchObject({ stopwatchS: 8, trip: { idleS: 0 } });
   });
 
   it('keeps the durations when the clock is set back', async () => {

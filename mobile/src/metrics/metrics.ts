@@ -1,4 +1,3 @@
-import { getRecordingS } from '../trips/trip';
 import type { RecorderState } from '../trips/tripRecorder';
 import { formatHeading, formatLatitude, formatLongitude } from '../units/angleFormat';
 import type { Quantity } from '../units/numberFormat';
@@ -54,9 +53,7 @@ export const METRICS = {
     ({ trip }) => trip?.gapDistanceM ?? 0,
   ),
   odometer: defineMetric('Odometer', formatLongDistance, ({ odometerM }) => odometerM),
-  stopwatch: defineUnitlessMetric('Time', formatDuration, ({ trip }) =>
-    trip ? getRecordingS(trip) : 0,
-  ),
+  stopwatch: defineUnitlessMetric('Time', formatDuration, ({ stopwatchS }) => stopwatchS),
   movingTime: defineUnitlessMetric('Moving time', formatDuration, ({ trip }) => trip?.movingS ?? 0),
   idleTime: defineUnitlessMetric('Idle time', formatDuration, ({ trip }) => trip?.idleS ?? 0),
   pauseTime: defineUnitlessMetric('Pause time', formatDuration, ({ trip }) => trip?.pausedS ?? 0),

@@ -23,8 +23,10 @@ import { createTripWriter, type TripWriter } from './tripWriter';
 const MAX_START_FIX_AGE_MS = 1000;
 
 export interface RecorderState extends LiveReading {
-  /** The running trip. Its durations advance every second, also without fixes. */
+  /** The running trip. It advances with each fix, or each second while no fix is recorded. */
   trip: Trip | null;
+  /** The recording time of `trip`, which advances at each whole second. */
+  stopwatchS: number;
   /** Every metre that this phone has recorded, including any that wait for a retry. */
   recordedDistanceM: number;
   isWriteFailing: boolean;
@@ -60,6 +62,7 @@ export class TripRecorder {
     const { setState, ...store } = createStore<RecorderState>(() => ({
       ...INITIAL_READING,
       trip: this.summarizeTrip(),
+      stopwatchS: 0,
       recordedDistanceM,
       isWriteFailing: false,
     }));
@@ -183,16 +186,28 @@ export class TripRecorder {
     this.setState({
       ...reading,
       trip,
+      stopwatchS: trip ? getRecordingS(trip) : 0,
       recordedDistanceM: state.recordedDistanceM + addedDistanceM,
     });
   }
 
-  /** Publishes again when the running duration of `trip` reaches its next whole second. */
+  /** Ticks when the running duration of `trip` reaches its next whole second. */
   private scheduleTick(trip: Trip | null): void {
     this.cancelTick?.();
     if (!trip) return;
     const runningS = trip.state === 'paused' ? trip.pausedS : getRecordingS(trip);
     const delayMs = 1000 - (Math.round(runningS * 1000) % 1000);
-    this.cancelTick = this.services.clock.scheduleTimeout(() => this.publishState(), delayMs);
+    this.cancelTick = this.services.clock.scheduleTimeout(() => this.handleTick(), delayMs);
+  }
+
+  private handleTick(): void {
+    const trip = this.summarizeTrip();
+    if (trip?.state !== 'recording' || this.store.getState().signal === 'none') {
+      this.publishState();
+      return;
+    }
+    // Only the next fix tells whether the time since the last one was moving or idle.
+    this.scheduleTick(trip);
+    this.setState({ stopwatchS: getRecordingS(trip) });
   }
 }
