@@ -1,12 +1,16 @@
 import { createApp } from '@waymeter/mobile/src/createApp';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { createDeviceStore } from './fakes/deviceState';
 import { createFakeMapView } from './fakes/FakeMapView';
 import { createFakeServices } from './fakes/fakeServices';
 import { createHostServices } from './hostServices';
 import { startSimulator } from './simulator/simulator';
 import { SimulatorFrame } from './simulator/SimulatorFrame';
+
+// Hides inactive tabs in a browser, as is the default on a phone.
+enableScreens();
 
 const device = createDeviceStore({ locationAccess: 'undetermined', motionAccess: 'undetermined' });
 const services = createFakeServices(device, createHostServices());

@@ -10,14 +10,14 @@ export interface Motion {
   accuracyM?: number;
 }
 
-/** Moves for one second and returns the fix at the new position, stamped `t`. */
-export type FixGenerator = (t: number, motion: Motion) => Fix;
+/** Moves for `intervalS`, by default 1, and returns the fix at the new position, stamped `t`. */
+export type FixGenerator = (t: number, motion: Motion, intervalS?: number) => Fix;
 
 export function createFixGenerator(start: Coordinate = DEFAULT_START): FixGenerator {
   let { lat, lon } = start;
-  return (t, { speedMs, headingDeg = 47, accuracyM = 4 }) => {
+  return (t, { speedMs, headingDeg = 47, accuracyM = 4 }, intervalS = 1) => {
     const headingRad = (headingDeg * Math.PI) / 180;
-    const stepDeg = speedMs / METRES_PER_DEGREE;
+    const stepDeg = (speedMs * intervalS) / METRES_PER_DEGREE;
     lat += stepDeg * Math.cos(headingRad);
     lon += (stepDeg * Math.sin(headingRad)) / Math.cos((lat * Math.PI) / 180);
     lon = ((lon + 540) % 360) - 180;

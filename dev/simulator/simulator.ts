@@ -50,6 +50,7 @@ export function startSimulator(device: DeviceStore, services: FakeServices): Sim
   }));
   const generateFix = createFixGenerator();
   let demoElapsedS = 0;
+  let previousT = services.clock.now();
 
   setInterval(() => {
     const state = scenario.getState();
@@ -63,7 +64,9 @@ export function startSimulator(device: DeviceStore, services: FakeServices): Sim
         ? getDemoMotion(demoElapsedS)
         : { speedMs: speedKmh / 3.6, headingDeg };
     // The phone keeps moving without a signal, as in a tunnel.
-    const fix = generateFix(services.clock.now(), { ...motion, accuracyM });
+    const t = services.clock.now();
+    const fix = generateFix(t, { ...motion, accuracyM }, (t - previousT) / 1000);
+    previousT = t;
     if (source !== 'noSignal') void services.location.deliverFixes([fix]);
   }, TICK_INTERVAL_MS);
 

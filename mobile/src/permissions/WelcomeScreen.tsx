@@ -25,19 +25,19 @@ export function WelcomeScreen(): ReactElement {
     <SafeAreaView style={styles.page}>
       <ScrollContent>
         <View style={styles.introduction}>
-          <Logo size={56} />
+          <Logo size={48} />
           <ThemedText variant="title" role="heading">
             Welcome to Waymeter
           </ThemedText>
           <ThemedText color="secondaryText">
-            Your speedometer, odometer and trip log. It works offline and needs no account.
+            Speedometer, odometer and trip log. Works offline, with no account.
           </ThemedText>
         </View>
         <View>
           <ListRow
             icon="location-outline"
             label="Location"
-            caption="Measures your speed and distance and draws your route. Your trips stay on this phone."
+            caption="Measures your speed and route. Your trips stay on this phone."
           />
           <ListRow
             icon="footsteps-outline"
@@ -56,7 +56,7 @@ export function WelcomeScreen(): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
-  introduction: { gap: SPACING.md, paddingTop: SPACING.xl },
+  introduction: { gap: SPACING.md },
   footer: {
     alignSelf: 'center',
     width: '100%',
