@@ -35,7 +35,8 @@ export function createDisplayColors(textColor: string, bgColor: string): Colors 
     secondaryText: ensureContrast(mixText(TEXT_RATIOS.secondaryText), textRequirement),
     outline: ensureContrast(mixText(TEXT_RATIOS.outline), outlineRequirement),
     divider: mixText(TEXT_RATIOS.divider),
-    accent: ensureContrast(theme.accent, statusRequirement),
+    accent: textColor,
+    onAccent: bgColor,
     info: ensureContrast(theme.info, statusRequirement),
     warning: ensureContrast(theme.warning, statusRequirement),
     danger: ensureContrast(theme.danger, statusRequirement),
@@ -52,8 +53,4 @@ export function createHudColors(textColor: string, bgColor: string): Colors {
   return createDisplayColors(hudTextColor, BLACK);
 }
 
-export const ALERT_COLORS: Colors = {
-  ...createDisplayColors(WHITE, ALERT_BACKGROUND_COLOR),
-  accent: WHITE,
-  onAccent: ALERT_BACKGROUND_COLOR,
-};
+export const ALERT_COLORS = createDisplayColors(WHITE, ALERT_BACKGROUND_COLOR);
