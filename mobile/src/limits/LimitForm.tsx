@@ -6,6 +6,7 @@ import { ConfirmDialog } from '../components/ConfirmDialog';
 import { FormInput } from '../components/FormInput';
 import { IconButton } from '../components/IconButton';
 import { ScrollContent } from '../components/ScrollContent';
+import { ThemedText } from '../components/ThemedText';
 import { StackPage } from '../navigation/StackPage';
 import { useDiscardGuard } from '../navigation/useDiscardGuard';
 import { useAwaitWrite } from '../runtime/useAwaitWrite';
@@ -64,6 +65,7 @@ export function LimitForm({
   return (
     <StackPage title={title} actions={deleteButton}>
       <ScrollContent>
+        <ThemedText color="secondaryText">Fill in either speed, or both.</ThemedText>
         <FormInput
           control={control}
           name="maxMs"
@@ -77,7 +79,7 @@ export function LimitForm({
           control={control}
           name="minMs"
           label={`Minimum (${symbol})`}
-          hint="Alerts you when you drop back below this speed. Leave either speed empty if you do not need it."
+          hint="Alerts you when you drop back below this speed."
           inputMode="decimal"
           onSubmitEditing={() => saveLimit()}
         />

@@ -32,8 +32,8 @@ export function TopSpeedForm(): ReactElement {
   const saveTopSpeed = handleSubmit(({ topSpeedMs }) => storeTopSpeed(topSpeedMs));
   const hint =
     storedMs === null
-      ? 'Not set. A top speed applies whichever limits are on.'
-      : `Alerts you above ${formatLimitSpeed(storedMs, settings)}, whichever limits are on.`;
+      ? 'Not set. A top speed alerts you even when every limit is off.'
+      : `Alerts you above ${formatLimitSpeed(storedMs, settings)}, even when every limit is off.`;
 
   return (
     <View style={styles.form}>
