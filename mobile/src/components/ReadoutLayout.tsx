@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { createStylesHook } from '../theme/createStylesHook';
 import { SIZE, SPACING } from '../theme/tokens';
 import { useWindowLayout } from '../theme/useWindowLayout';
@@ -17,15 +17,15 @@ interface ReadoutLayoutProps extends PropsWithChildren {
   notices: ReactNode;
   /** Draws the main value so that it fits `area`. */
   renderReadout(area: AreaSize): ReactNode;
-  /** The main button, which stays in view when the rest scrolls. */
-  action?: ReactNode;
+  /** Buttons that stay in view when the rest scrolls. */
+  actions?: ReactNode;
 }
 
 /** One large readout, with `children` in a panel below it or, in landscape, beside it. */
 export function ReadoutLayout({
   notices,
   renderReadout,
-  action,
+  actions,
   children,
 }: ReadoutLayoutProps): ReactElement {
   const styles = useStyles();
@@ -33,11 +33,16 @@ export function ReadoutLayout({
   const [area, setArea] = useState({ width: MIN_READOUT_SIZE, height: MIN_READOUT_SIZE });
   const details = <View style={[styles.column, styles.details]}>{children}</View>;
 
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    // A hidden tab can measure 0 by 0.
+    if (layout.height > 0) setArea(layout);
+  }
+
   return (
     <View style={[styles.fill, isLandscape && styles.row]}>
       <ScrollView tabIndex={0} style={styles.fill} contentContainerStyle={styles.scrollContent}>
         {notices}
-        <View style={styles.area} onLayout={(event) => setArea(event.nativeEvent.layout)}>
+        <View style={styles.area} onLayout={handleLayout}>
           <View style={styles.readout}>{renderReadout(area)}</View>
         </View>
         {!isLandscape && <View style={styles.bottomPanel}>{details}</View>}
@@ -48,7 +53,7 @@ export function ReadoutLayout({
             {details}
           </ScrollView>
         )}
-        {action && <View style={[styles.column, styles.action]}>{action}</View>}
+        {actions && <View style={[styles.column, styles.actions]}>{actions}</View>}
       </View>
     </View>
   );
@@ -70,5 +75,5 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: SPACING.lg,
   },
   details: { gap: SPACING.md, paddingVertical: SPACING.md },
-  action: { paddingBottom: SPACING.md },
+  actions: { gap: SPACING.sm, paddingBottom: SPACING.md },
 }));

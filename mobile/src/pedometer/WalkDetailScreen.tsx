@@ -1,19 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../components/IconButton';
-import { ListRow } from '../components/ListRow';
 import { ScrollContent } from '../components/ScrollContent';
-import { Section } from '../components/Section';
 import { ThemedText } from '../components/ThemedText';
 import { DeleteRecordDialog } from '../history/DeleteRecordDialog';
 import { RecordContent, useRouteRecord } from '../history/RecordContent';
 import { navigateBack } from '../navigation/navigateBack';
 import { StackPage } from '../navigation/StackPage';
 import { useRuntime } from '../runtime/useRuntime';
-import { useSettings } from '../settings/useSettings';
-import { formatCount, formatNumber, joinQuantity, type Quantity } from '../units/numberFormat';
-import { formatSpeed } from '../units/quantityFormat';
+import { formatCount } from '../units/numberFormat';
 import { formatTimeRange } from '../units/timeFormat';
+import { WalkPace } from './WalkPace';
 import type { WalkSession } from './walkRepository';
 import { WalkStats } from './WalkStats';
 
@@ -34,20 +31,7 @@ function DeleteWalkButton({ id }: { id: string }): ReactElement {
   );
 }
 
-function PaceRow({ label, quantity }: { label: string; quantity: Quantity }): ReactElement {
-  return (
-    <ListRow label={label}>
-      <ThemedText>{joinQuantity(quantity)}</ThemedText>
-    </ListRow>
-  );
-}
-
 function WalkSummary({ walk }: { walk: WalkSession }): ReactElement {
-  const settings = useSettings();
-  // `elapsedS` is rounded down, which would overstate the rates of a short walk.
-  const durationS = (Date.parse(walk.endedAt) - Date.parse(walk.startedAt)) / 1000;
-  const averageSpeedMs = durationS > 0 ? walk.distanceM / durationS : 0;
-  const stepsPerMinute = durationS > 0 ? (walk.steps / durationS) * 60 : 0;
   return (
     <ScrollContent>
       <View>
@@ -58,12 +42,8 @@ function WalkSummary({ walk }: { walk: WalkSession }): ReactElement {
           {formatCount(walk.steps, 'step')}
         </ThemedText>
       </View>
-      <WalkStats walk={walk} />
-      <Section title="Pace">
-        <PaceRow label="Average speed" quantity={formatSpeed(averageSpeedMs, settings)} />
-        <PaceRow label="Maximum speed" quantity={formatSpeed(walk.maxSpeedMs, settings)} />
-        <PaceRow label="Steps a minute" quantity={{ value: formatNumber(stepsPerMinute) }} />
-      </Section>
+      <WalkStats walk={walk} columnCount={3} />
+      <WalkPace walk={walk} />
       <ThemedText variant="detail" color="secondaryText">
         Distance, speed and calories are estimates from the step length and weight that were set
         when this walk ended.

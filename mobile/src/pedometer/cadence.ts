@@ -9,48 +9,39 @@ interface StepSample {
   stepCount: number;
 }
 
-export interface Cadence {
-  /** The highest rate of any window, or null until the first window is complete. */
-  windowPeakStepsPerS: number | null;
+interface Cadence {
+  peakStepsPerS: number;
   /** The samples at which a later window can start, oldest first. */
   samples: StepSample[];
 }
 
 export const INITIAL_CADENCE: Cadence = {
-  windowPeakStepsPerS: null,
+  peakStepsPerS: 0,
   samples: [{ elapsedMs: 0, stepCount: 0 }],
 };
 
-/** Returns steps per second: Infinity for a count that rises in no time. */
-function computeRate(start: StepSample, end: StepSample): number {
-  return (1000 * (end.stepCount - start.stepCount)) / (end.elapsedMs - start.elapsedMs);
+/** Returns null if `durationMs` is 0, or too short for anyone to take `stepCount` steps. */
+export function computeStepsPerS(stepCount: number, durationMs: number): number | null {
+  const stepsPerS = (1000 * stepCount) / durationMs;
+  return stepsPerS <= MAX_STEPS_PER_S ? stepsPerS : null;
+}
+
+function computeRateBetween(start: StepSample, end: StepSample): number | null {
+  return computeStepsPerS(end.stepCount - start.stepCount, end.elapsedMs - start.elapsedMs);
 }
 
 /**
  * Tracks the highest step rate over `WINDOW_MS`. A window starts and ends at a sample, so a batch
  * of steps is spread over the whole time since the previous sample.
  */
-export function updateCadence(cadence: Cadence, sample: StepSample): Cadence {
-  const candidates = cadence.samples.filter(
-    (start) => computeRate(start, sample) <= MAX_STEPS_PER_S,
-  );
+export function updateCadence({ peakStepsPerS, samples }: Cadence, sample: StepSample): Cadence {
+  const candidates = samples.filter((start) => computeRateBetween(start, sample) !== null);
   const windowStart = candidates.findLast(
     (start) => sample.elapsedMs - start.elapsedMs >= WINDOW_MS,
   );
-  if (!windowStart) return { ...cadence, samples: [...candidates, sample] };
+  if (!windowStart) return { peakStepsPerS, samples: [...candidates, sample] };
   return {
-    windowPeakStepsPerS: Math.max(
-      cadence.windowPeakStepsPerS ?? 0,
-      computeRate(windowStart, sample),
-    ),
+    peakStepsPerS: Math.max(peakStepsPerS, computeRateBetween(windowStart, sample) ?? 0),
     samples: [...candidates.slice(candidates.indexOf(windowStart)), sample],
   };
-}
-
-/** Until the samples span one window, their average rate is the peak. */
-export function getPeakStepsPerS({ windowPeakStepsPerS, samples }: Cadence): number {
-  const [firstSample, ...laterSamples] = samples;
-  const lastSample = laterSamples.at(-1);
-  const averageStepsPerS = firstSample && lastSample ? computeRate(firstSample, lastSample) : 0;
-  return windowPeakStepsPerS ?? averageStepsPerS;
 }

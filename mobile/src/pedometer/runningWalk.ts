@@ -31,7 +31,7 @@ export function startRunningWalk(
   }
 
   function summarizeWalk(elapsedMs = getElapsedMs()): WalkSession {
-    const progress = { startEpochMs, elapsedMs, stepCount, cadence };
+    const progress = { startEpochMs, elapsedMs, stepCount, peakStepsPerS: cadence.peakStepsPerS };
     return { id, state, ...computeWalkTotals(progress, settings.getState()) };
   }
 

@@ -3,7 +3,7 @@ import type { Core } from '../runtime/core';
 import type { RetryingWriter } from '../storage/retryingWriter';
 import { formatCount } from '../units/numberFormat';
 import { formatTimeOfDay } from '../units/timeFormat';
-import { INITIAL_CADENCE, updateCadence, type Cadence } from './cadence';
+import { INITIAL_CADENCE, updateCadence } from './cadence';
 import { readHistoryStepCount } from './stepHistory';
 import type { WalkSession } from './walkRepository';
 import { computeWalkTotals } from './walkTotals';
@@ -16,7 +16,7 @@ const MAX_REST_MS = 10 * 60_000;
 
 interface Continuation {
   endEpochMs: number;
-  cadence: Cadence;
+  peakStepsPerS: number;
 }
 
 /** Follows the OS's step history from `startEpochMs` to the first long rest or `limitEpochMs`. */
@@ -38,7 +38,7 @@ async function findContinuation(
     cadence = updateCadence(cadence, { elapsedMs: toMs - startEpochMs, stepCount });
     fromMs = toMs;
   }
-  return { endEpochMs, cadence };
+  return { endEpochMs, peakStepsPerS: cadence.peakStepsPerS };
 }
 
 /**
@@ -52,11 +52,15 @@ async function completeWalk(
 ): Promise<WalkSession> {
   const startEpochMs = Date.parse(walk.startedAt);
   const storedEpochMs = Date.parse(walk.endedAt);
-  const { endEpochMs, cadence } = await findContinuation(services, storedEpochMs, limitEpochMs);
+  const { endEpochMs, peakStepsPerS } = await findContinuation(
+    services,
+    storedEpochMs,
+    limitEpochMs,
+  );
   const stepCount = await readHistoryStepCount(services, startEpochMs, endEpochMs);
   if (stepCount <= walk.steps) return { ...walk, state: 'finished' };
 
-  const progress = { startEpochMs, elapsedMs: endEpochMs - startEpochMs, stepCount, cadence };
+  const progress = { startEpochMs, elapsedMs: endEpochMs - startEpochMs, stepCount, peakStepsPerS };
   const totals = computeWalkTotals(progress, settings.getState());
   const maxSpeedMs = Math.max(walk.maxSpeedMs, totals.maxSpeedMs);
   return { ...totals, id: walk.id, state: 'finished', maxSpeedMs };

@@ -1,5 +1,5 @@
 import type { Settings } from '../settings/settings';
-import { getPeakStepsPerS, type Cadence } from './cadence';
+import { computeStepsPerS } from './cadence';
 import type { WalkSession } from './walkRepository';
 
 const KCAL_PER_STEP_PER_KG = 0.0005;
@@ -8,13 +8,15 @@ interface WalkProgress {
   startEpochMs: number;
   elapsedMs: number;
   stepCount: number;
-  cadence: Cadence;
+  peakStepsPerS: number;
 }
 
 export function computeWalkTotals(
-  { startEpochMs, elapsedMs, stepCount, cadence }: WalkProgress,
+  { startEpochMs, elapsedMs, stepCount, peakStepsPerS }: WalkProgress,
   { stepLengthM, weightKg }: Pick<Settings, 'stepLengthM' | 'weightKg'>,
 ): Omit<WalkSession, 'id' | 'state'> {
+  // The average is the maximum of a walk that is too short to have a peak.
+  const averageStepsPerS = computeStepsPerS(stepCount, elapsedMs) ?? 0;
   return {
     startedAt: new Date(startEpochMs).toISOString(),
     endedAt: new Date(startEpochMs + elapsedMs).toISOString(),
@@ -22,6 +24,6 @@ export function computeWalkTotals(
     steps: stepCount,
     distanceM: stepCount * stepLengthM,
     kcal: stepCount * weightKg * KCAL_PER_STEP_PER_KG,
-    maxSpeedMs: getPeakStepsPerS(cadence) * stepLengthM,
+    maxSpeedMs: Math.max(peakStepsPerS, averageStepsPerS) * stepLengthM,
   };
 }
