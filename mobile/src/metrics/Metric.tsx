@@ -3,12 +3,12 @@ import { Stat } from '../components/Stat';
 import { METRICS, type MetricId } from './metrics';
 import { useMetric } from './useMetric';
 
-export function Metric({
-  id,
-  label = METRICS[id].label,
-}: {
+interface MetricProps {
   id: MetricId;
   label?: string;
-}): ReactElement {
-  return <Stat label={label} quantity={useMetric(id)} />;
+  textScale?: number;
+}
+
+export function Metric({ id, label = METRICS[id].label, textScale }: MetricProps): ReactElement {
+  return <Stat label={label} quantity={useMetric(id)} textScale={textScale} />;
 }

@@ -1,0 +1,1 @@
+export { HudScreen as default } from '../src/speedometer/hud/HudScreen';
