@@ -112,4 +112,4 @@ def main() -> None:
     except OSError as error:
         if error.errno != errno.EADDRINUSE:
             raise
-        exit_with_error(f"port {port} is in use", error)
+        exit_with_error(f"port {port} is in use", "stop the other process or pass --port")

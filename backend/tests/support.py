@@ -15,6 +15,7 @@ from dev.samples import DEVICE_BACKUP, TRIP_FIELDS, WALK_FIELDS, generate_track
 
 PASSWORD = "correct horse battery"
 NEW_PASSWORD = "a different password"
+JSON_HEADERS = {"Content-Type": "application/json"}
 TRACK = generate_track(3)
 # Only a failing test waits this long.
 TIMEOUT_S = 30

@@ -1,8 +1,10 @@
+import json
 from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 
 from tests.support import (
+    JSON_HEADERS,
     NEW_PASSWORD,
     PASSWORD,
     generate_email,
@@ -50,6 +52,16 @@ def test_registration_refuses_an_unusable_password(server, password):
     response = server.register(generate_email(), password)
 
     assert get_error_locations(response) == [["body", "password"]]
+
+
+@pytest.mark.parametrize("field", ["email", "password", "deviceName"])
+def test_sign_in_refuses_a_lone_surrogate(server, field):
+    body = {"email": generate_email(), "password": PASSWORD, "deviceName": "Phone"}
+    body[field] = f"\ud83d{body[field]}"
+
+    response = server.post("/auth/sign-in", content=json.dumps(body), headers=JSON_HEADERS)
+
+    assert get_error_locations(response) == [["body", field]]
 
 
 def test_sign_in_ignores_email_case_and_surrounding_spaces(server, phone):

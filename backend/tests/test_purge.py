@@ -3,6 +3,7 @@ import os
 
 import pytest
 
+from dev.settings import create_disposable_settings
 from tests.support import generate_id, wait_until
 from waymeter.jobs.purge import purge_stale_data
 from waymeter.jobs.tasks import create_worker_app
@@ -57,6 +58,16 @@ def test_the_file_of_an_upload_in_progress_is_kept(settings, phone):
     assert recent_file.exists()
 
 
+def test_an_empty_database_orphans_no_file():
+    with create_disposable_settings() as settings:
+        track_file = create_old_file(settings.storage_directory / generate_id() / "track.json.gz")
+
+        run_purge(settings)
+
+        assert track_file.exists()
+
+
+@pytest.mark.usefixtures("phone")
 def test_the_directory_of_a_deleted_account_is_purged(settings):
     orphan = create_old_file(settings.storage_directory / generate_id() / "orphan.json.gz")
 
@@ -65,6 +76,7 @@ def test_the_directory_of_a_deleted_account_is_purged(settings):
     assert not orphan.parent.exists()
 
 
+@pytest.mark.usefixtures("phone")
 def test_files_outside_account_directories_are_kept(settings):
     operator_file = create_old_file(settings.storage_directory / "exports" / "dump.json.gz")
 

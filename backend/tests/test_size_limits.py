@@ -2,9 +2,8 @@ import httpx2
 import pytest
 
 from dev.samples import generate_track
-from tests.support import generate_id, get_error
+from tests.support import JSON_HEADERS, generate_id, get_error
 
-JSON_HEADERS = {"Content-Type": "application/json"}
 OVERSIZED_TRACK = b" " * (10 * 1024 * 1024 + 1)
 QUOTA_EXCEEDED = (403, "quota_exceeded")
 

@@ -4,7 +4,7 @@ import math
 import pytest
 
 from dev.samples import WALK_FIELDS
-from tests.support import generate_id, get_error, get_error_locations
+from tests.support import JSON_HEADERS, generate_id, get_error, get_error_locations
 
 
 def test_a_downloaded_walk_equals_the_uploaded_one(phone):
@@ -50,7 +50,7 @@ def test_an_invalid_field_is_refused_with_its_location(phone, field, value):
     response = phone.request(
         "PUT",
         f"/walks/{generate_id()}",
-        {"Content-Type": "application/json"},
+        JSON_HEADERS,
         content=json.dumps(WALK_FIELDS | {field: value}),
     )
 

@@ -7,6 +7,8 @@ class PasswordHasher:
 
     def __init__(self, bcrypt_rounds: int) -> None:
         self._context = CryptContext(schemes=["bcrypt"], bcrypt__rounds=bcrypt_rounds)
+        # passlib creates its dummy hash on first use, which would double that request's time.
+        self._context.dummy_verify()
 
     async def hash_password(self, password: str) -> str:
         return await to_thread.run_sync(self._context.hash, password)

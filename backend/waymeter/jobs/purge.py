@@ -48,6 +48,10 @@ def delete_directory_if_empty(directory: Path) -> None:
 
 
 async def purge_orphaned_files(database: Database, storage_directory: Path) -> None:
+    async with database() as db:
+        if await db.scalar(select(Account.id).limit(1)) is None:
+            # DATABASE_URL may be wrong, or a restore unfinished: every file would look orphaned.
+            return
     for account_id, directory in list_account_directories(storage_directory).items():
         async with database() as db:
             account = await db.get(Account, account_id)

@@ -18,7 +18,6 @@ def create_job_queue(settings: Settings) -> Celery:
         task_ignore_result=True,
         # Both tasks are safe to repeat, so one that a stopped worker held is delivered again.
         task_acks_late=True,
-        worker_enable_remote_control=False,
     )
     return app
 

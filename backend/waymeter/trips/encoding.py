@@ -6,7 +6,7 @@ from pydantic import TypeAdapter, ValidationError
 
 from waymeter.trips.schemas import Track
 
-# Level 9 makes an upload over three times slower, for a file that is 13% smaller.
+# Higher levels multiply the upload time, for a slightly smaller file.
 GZIP_LEVEL = 1
 
 track_adapter: TypeAdapter[Track] = TypeAdapter(Track)

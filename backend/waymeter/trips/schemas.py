@@ -15,7 +15,7 @@ MAX_EPOCH_MS = 8_640_000_000_000_000
 TripName = Annotated[StorableText, Field(min_length=1, max_length=100)]
 
 
-# A TypedDict validates about twice as fast as a model, which matters at 36,000 points.
+# A TypedDict validates faster than a model, which matters at 36,000 points.
 @with_config(ConfigDict(strict=True, allow_inf_nan=False))
 class TrackPoint(TypedDict):
     t: Annotated[int, Field(ge=-MAX_EPOCH_MS, le=MAX_EPOCH_MS, description="Epoch milliseconds.")]
