@@ -6,7 +6,7 @@ const FIGURE_WIDTH_EM = 0.66;
 const NARROW_WIDTH_EM = 0.32;
 const WIDE_WIDTH_EM = 0.98;
 
-const NARROW_CHARACTERS = ' .,:·°/fijlrt';
+const NARROW_CHARACTERS = ' .,:·/fijlrt';
 const WIDE_CHARACTERS = 'mwMW';
 
 function getCharacterWidthEm(character: string): number {

@@ -45,9 +45,12 @@ const INITIAL_DELAY_MS = 15_000;
 /** A longer interval between samples is a gap, which says nothing about the speed during it. */
 const MAX_SAMPLE_INTERVAL_MS = 2000;
 
-export interface RangeState {
+interface RangeState {
   rangeName: RangeName;
+  /** The moving time that remains until a smaller range is chosen. */
   stepDownDelayMs: number;
+  /** The highest speed during that delay, which the smaller range must hold. */
+  peakSpeedMs: number;
   fixMonotonicMs: number;
 }
 
@@ -59,6 +62,7 @@ interface SpeedSample {
 export const INITIAL_RANGE_STATE: RangeState = {
   rangeName: 'road',
   stepDownDelayMs: INITIAL_DELAY_MS,
+  peakSpeedMs: 0,
   fixMonotonicMs: -Infinity,
 };
 
@@ -79,20 +83,21 @@ export function updateRange(
   if (speedMs === 0) return { ...state, fixMonotonicMs };
 
   function selectRange(rangeName: RangeName): RangeState {
-    return { rangeName, stepDownDelayMs: STEP_DOWN_DELAY_MS, fixMonotonicMs };
+    return { rangeName, stepDownDelayMs: STEP_DOWN_DELAY_MS, peakSpeedMs: 0, fixMonotonicMs };
   }
 
-  const speed = convertFromSi(speedMs, getSpeedUnit({ unit }));
+  const peakSpeedMs = Math.max(state.peakSpeedMs, speedMs);
+  const peakSpeed = convertFromSi(peakSpeedMs, getSpeedUnit({ unit }));
   const { max } = GAUGE_RANGES[unit][state.rangeName];
-  if (speed > max) return selectRange(findSmallestRange(speed, unit));
+  if (peakSpeed > max) return selectRange(findSmallestRange(peakSpeed, unit));
 
-  const candidateName = findSmallestRange(speed / STEP_DOWN_RATIO, unit);
+  const candidateName = findSmallestRange(peakSpeed / STEP_DOWN_RATIO, unit);
   if (GAUGE_RANGES[unit][candidateName].max >= max) return selectRange(state.rangeName);
 
   const intervalMs = Math.min(fixMonotonicMs - state.fixMonotonicMs, MAX_SAMPLE_INTERVAL_MS);
   const stepDownDelayMs = state.stepDownDelayMs - intervalMs;
   return stepDownDelayMs > 0
-    ? { ...state, stepDownDelayMs, fixMonotonicMs }
+    ? { ...state, stepDownDelayMs, peakSpeedMs, fixMonotonicMs }
     : selectRange(candidateName);
 }
 

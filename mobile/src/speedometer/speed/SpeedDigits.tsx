@@ -6,6 +6,7 @@ import { formatSpeed } from '../../units/quantityFormat';
 import { DisplayText } from '../DisplayText';
 import type { Size } from '../MeasuredView';
 import {
+  DIGITS_DESCENT_EM,
   DIGITS_LINE_HEIGHT_EM,
   getDigitCount,
   getLeadingZeros,
@@ -32,7 +33,7 @@ export function SpeedDigits({ speedMs, size }: { speedMs: number; size: Size }):
 
   return (
     <View accessible role="group" aria-label={`Speed: ${joinQuantity(speed)}`} style={styles.speed}>
-      <View style={styles.line}>
+      <View style={[styles.line, { marginBottom: -plan.integerFontSize * DIGITS_DESCENT_EM }]}>
         {leadingZeros !== '' && (
           <DisplayText
             aria-hidden

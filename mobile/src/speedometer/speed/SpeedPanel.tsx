@@ -12,7 +12,7 @@ import { HEADING_TAPE_HEIGHT, HeadingTape } from './HeadingTape';
 import { SpeedDigits } from './SpeedDigits';
 import { StatusLine } from './StatusLine';
 
-const STATUS_HEIGHT = { min: 26, max: 48, ratio: 0.12 };
+const STATUS_HEIGHT = { min: 33, max: 60, ratio: 0.14 };
 /** Below this height, the speed takes the room of the heading tape. */
 const MIN_HEIGHT_FOR_TAPE = 200;
 
@@ -39,7 +39,7 @@ export function SpeedPanel({
   renderStatus,
 }: SpeedPanelProps): ReactElement {
   const width = size.width - 2 * SPACING.sm;
-  const height = size.height - SPACING.xs;
+  const { height } = size;
   const { min, max, ratio } = STATUS_HEIGHT;
   const statusSize = { width, height: Math.max(min, Math.min(max, height * ratio)) };
   const hasTape = layout.widgets.includes('headingTape') && height >= MIN_HEIGHT_FOR_TAPE;

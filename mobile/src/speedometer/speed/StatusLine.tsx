@@ -11,6 +11,7 @@ import type { Size } from '../MeasuredView';
 import { estimateWidthEm } from '../textWidth';
 
 const PILL_HEIGHT_EM = 1.75;
+const PILL_MARGIN_EM = 0.28;
 const PILL_PADDING_EM = 0.7;
 const ICON_GAP_EM = 0.35;
 const DECORATION_WIDTH_EM = 2 * PILL_PADDING_EM + 1 + ICON_GAP_EM;
@@ -55,7 +56,7 @@ export function StatusLine({ size }: { size: Size }): ReactElement | null {
 
   const { icon, color } = APPEARANCES[status.level];
   const fontSize = Math.min(
-    size.height / PILL_HEIGHT_EM,
+    size.height / (PILL_HEIGHT_EM + 2 * PILL_MARGIN_EM),
     size.width / (estimateWidthEm(status.text) + DECORATION_WIDTH_EM),
   );
   const pillSize = {

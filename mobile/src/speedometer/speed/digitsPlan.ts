@@ -9,6 +9,8 @@ const RELEASE_RATIO = 0.75;
 
 /** Phones clip glyphs to their line. This is the least that holds figures and a comma on both. */
 export const DIGITS_LINE_HEIGHT_EM = 1.02;
+/** The empty part of that line under the figures, which the next row may use. */
+export const DIGITS_DESCENT_EM = 0.08;
 const FRACTION_SIZE_RATIO = 0.32;
 const UNIT_FONT_SIZE = { min: 13, max: 30, heightRatio: 0.12, widthRatio: 0.085 };
 
@@ -53,7 +55,9 @@ export function planDigits({ integer, fraction, unit }: DigitsContent, size: Siz
   );
 
   function fitFontSize(width: number, height: number): number {
-    return Math.floor(Math.min(width / widthEm, height / DIGITS_LINE_HEIGHT_EM));
+    return Math.floor(
+      Math.min(width / widthEm, height / (DIGITS_LINE_HEIGHT_EM - DIGITS_DESCENT_EM)),
+    );
   }
 
   const unitWidth = estimateWidthEm(` ${unit}`) * unitFontSize;

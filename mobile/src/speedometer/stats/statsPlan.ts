@@ -8,6 +8,7 @@ export const STATS_PADDING = { horizontal: SPACING.lg, vertical: 2 };
 const ROW_HEIGHT = TYPOGRAPHY.caption.lineHeight + TYPOGRAPHY.measurement.lineHeight + SPACING.md;
 /** The share of the display's height or width that stats may take from the speed. */
 const MAX_SHARE = 0.48;
+const MAX_SINGLE_COLUMN_SHARE = 0.44;
 /** Beside the speed, one column is used when two would need a smaller text scale than this. */
 const MIN_TWO_COLUMN_SCALE = 0.75;
 /** Beside the speed, up to this many stats form one column. */
@@ -22,7 +23,7 @@ export interface StatsPlan extends Size {
   textScale: number;
 }
 
-type StatsTable = Pick<StatsPlan, 'rows' | 'columnWidths' | 'textScale' | 'width'>;
+type TablePlan = Pick<StatsPlan, 'rows' | 'columnWidths' | 'textScale' | 'width'>;
 
 /** Arranges `ids` in columns at the largest text scale, up to `maxScale`, that fits `maxWidth`. */
 function fitTable(
@@ -30,7 +31,7 @@ function fitTable(
   columnCount: number,
   maxWidth: number,
   maxScale: number,
-): StatsTable {
+): TablePlan {
   const rows = Array.from({ length: Math.ceil(ids.length / columnCount) }, (_, rowIndex) =>
     ids.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
   );
@@ -44,17 +45,18 @@ function fitTable(
 }
 
 /** Keeps the rows that fit `maxHeight`, and always the first. */
-function fitRows({ rows, textScale }: StatsTable, maxHeight: number): StatId[][] {
+function fitRows({ rows, textScale }: TablePlan, maxHeight: number): StatId[][] {
   const rowCount = Math.floor((maxHeight - 2 * STATS_PADDING.vertical) / (ROW_HEIGHT * textScale));
   return rows.slice(0, Math.max(1, rowCount));
 }
 
 function planSideStats(ids: StatId[], size: Size, maxScale: number): StatsPlan {
-  const maxWidth = size.width * MAX_SHARE;
-  const twoColumns = fitTable(ids, 2, maxWidth, maxScale);
+  const twoColumns = fitTable(ids, 2, size.width * MAX_SHARE, maxScale);
   const hasTwoColumns =
     ids.length > MAX_SINGLE_COLUMN_COUNT && twoColumns.textScale >= MIN_TWO_COLUMN_SCALE;
-  const table = hasTwoColumns ? twoColumns : fitTable(ids, 1, maxWidth, maxScale);
+  const table = hasTwoColumns
+    ? twoColumns
+    : fitTable(ids, 1, size.width * MAX_SINGLE_COLUMN_SHARE, maxScale);
   return { ...table, rows: fitRows(table, size.height), height: size.height };
 }
 
