@@ -15,7 +15,13 @@ export function Notice({ tone, message, children }: NoticeProps): ReactElement {
   const tint = { backgroundColor: colors[`${tone}Tint`], borderColor: colors[tone] };
   return (
     <View style={[styles.notice, tint]}>
-      <ThemedText variant="label" color={tone} role="alert" style={styles.message}>
+      <ThemedText
+        variant="label"
+        color={tone}
+        role="alert"
+        maxFontSizeMultiplier={1.3}
+        style={styles.message}
+      >
         {message}
       </ThemedText>
       {children}

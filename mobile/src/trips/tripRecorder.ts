@@ -114,11 +114,14 @@ export class TripRecorder {
     await this.commitTrip([]);
   }
 
-  /** Returns the saved trip, or null if there was none or it is kept in memory for a retry. */
-  async stopTrip(): Promise<Trip | null> {
+  /**
+   * Returns the saved trip, or null if there was none or it is kept in memory for a retry.
+   * A past `endMonotonicMs` leaves the time since then out of the trip.
+   */
+  async stopTrip(endMonotonicMs = this.getMonotonicMs()): Promise<Trip | null> {
     const { recording } = this;
     if (!recording) return null;
-    const summary = summarizeRecording(recording, this.getMonotonicMs());
+    const summary = summarizeRecording(recording, Math.max(endMonotonicMs, recording.measuredAtMs));
     const trip: Trip = { ...summary, state: 'finished' };
     const checkpoint = getCheckpoint(recording.track);
     const write = this.writer.writeUpdate({ trip, checkpoint, points: [] });
