@@ -1,9 +1,8 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
 
-// Expected dates and times in the tests are in this zone and locale.
+// Expected dates and times in the tests are in this zone.
 process.env.TZ = 'UTC';
-process.env.LC_ALL = 'en_GB.UTF-8';
 
 /** Prefixes of the packages that ship ES modules or untransformed source. */
 const TRANSFORMED_PACKAGES = [
@@ -19,10 +18,17 @@ const TRANSFORMED_PACKAGES = [
   'fast-check',
   'pure-rand',
 ];
-const transformIgnorePatterns = [
-  `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
-  '/node_modules/@react-native/babel-preset/',
-];
+const LOCALE_SETUP = '<rootDir>/tests/support/setupLocale.ts';
+
+function getTransformOptions({ transform }) {
+  return {
+    transform: { ...transform, '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
 
 /** Tests that render the app or load a device library run once for each platform. */
 const PLATFORM_TEST_DIRECTORIES = ['acceptance', 'screens', 'adapters'].map(
@@ -35,8 +41,8 @@ function createPlatformProject(displayName, { watchPlugins, passWithNoTests, ...
     displayName,
     testMatch: PLATFORM_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.{ts,tsx}`),
     resolver: 'react-native-reanimated/jest/resolver',
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setupPlatform.ts'],
-    transformIgnorePatterns,
+    setupFilesAfterEnv: [LOCALE_SETUP, '<rootDir>/tests/support/setupPlatform.ts'],
+    ...getTransformOptions(preset),
   };
 }
 
@@ -48,8 +54,8 @@ module.exports = {
       displayName: 'logic',
       testMatch: ['<rootDir>/{mobile,dev,tests}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', ...PLATFORM_TEST_DIRECTORIES],
-      transform: iosPreset.transform,
-      transformIgnorePatterns,
+      setupFilesAfterEnv: [LOCALE_SETUP],
+      ...getTransformOptions(iosPreset),
     },
     createPlatformProject('ios', iosPreset),
     createPlatformProject('android', androidPreset),
