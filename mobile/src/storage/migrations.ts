@@ -1,3 +1,5 @@
+import { CREATE_BACKUP_SCHEMA } from './backupSchema';
+
 const CREATE_RECORD_TABLES = `
   CREATE TABLE trips (
     key INTEGER PRIMARY KEY,
@@ -60,4 +62,4 @@ const CREATE_RECORD_TABLES = `
  * Entry N upgrades `user_version` N to N + 1. Never edit a released entry.
  * Dates are stored as `Date.toISOString()` text, which sorts in time order.
  */
-export const MIGRATIONS: readonly string[] = [CREATE_RECORD_TABLES];
+export const MIGRATIONS: readonly string[] = [CREATE_RECORD_TABLES + CREATE_BACKUP_SCHEMA];

@@ -1,0 +1,1 @@
+export { RestoreSettingsScreen as default } from '../../../src/backup/screens/RestoreSettingsScreen';
