@@ -13,7 +13,9 @@ export function ThemedSwitch({ label, isOn, onChange }: ThemedSwitchProps): Reac
   const colors = useColors();
   return (
     <Switch
-      aria-label={label}
+      accessible
+      // Unlike View, Switch does not translate aria-label for the native component.
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       hitSlop={SPACING.md}
