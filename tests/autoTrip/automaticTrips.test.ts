@@ -263,21 +263,21 @@ describe('without a signal', () => {
     expect(getTrip(app)).toBeNull();
   });
 
-  it('ends after 30 minutes in an underground car park', async () => {
+  it('ends at its last fix after 30 minutes in an underground car park', async () => {
     const { app, tripId } = await startAutomaticTrip();
 
     app.phone.clock.advanceTime(30 * MINUTE_MS);
     await flushPromises();
 
-    expect(await app.trips.getById(tripId)).toMatchObject({ state: 'finished' });
+    expect(await app.trips.getById(tripId)).toMatchObject({ state: 'finished', idleS: 0 });
   });
 
-  it('ends with the first fix after a night underground if no timer ran', async () => {
+  it('excludes a night underground during which no timer ran', async () => {
     const { app, tripId } = await startAutomaticTrip(createTimerlessPhone());
 
     app.phone.clock.advanceTime(8 * 60 * MINUTE_MS);
     await app.simulateDrive(DRIVE);
 
-    expect(await app.trips.getById(tripId)).toMatchObject({ state: 'finished' });
+    expect(await app.trips.getById(tripId)).toMatchObject({ state: 'finished', idleS: 0 });
   });
 });

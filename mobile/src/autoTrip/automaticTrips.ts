@@ -2,7 +2,12 @@ import type { Core } from '../runtime/core';
 import { isStationary } from '../trips/stationary';
 import type { RecorderState } from '../trips/tripRecorder';
 import { createStartDetector, shouldStartTrip, updateStartDetector } from './startDetector';
-import { shouldStopTrip, updateStopDetector, type StopDetector } from './stopDetector';
+import {
+  getEndMonotonicMs,
+  shouldStopTrip,
+  updateStopDetector,
+  type StopDetector,
+} from './stopDetector';
 
 /** Stored so that a trip which continues after the OS restarts the process still ends by itself. */
 const AUTOMATIC_TRIP_ID_KEY = 'automaticTripId';
@@ -27,8 +32,8 @@ export function controlAutomaticTrips({ services, recorder, settings, toasts }: 
     await keyValueStorage.setItem(AUTOMATIC_TRIP_ID_KEY, trip.id);
   }
 
-  async function stopTrip(): Promise<void> {
-    const savedTrip = await recorder.stopTrip();
+  async function stopTrip(endMonotonicMs: number): Promise<void> {
+    const savedTrip = await recorder.stopTrip(endMonotonicMs);
     if (savedTrip)
       toasts.showToast({ message: 'The trip ended by itself and was saved to History.' });
   }
@@ -44,23 +49,23 @@ export function controlAutomaticTrips({ services, recorder, settings, toasts }: 
     if (canStart && shouldStartTrip(startDetector)) startTrip().catch(logStorageError);
   }
 
-  function checkStop({ trip, ...reading }: RecorderState): void {
+  function checkStop({ trip, ...reading }: RecorderState, previousState: RecorderState): void {
     const isAutomatic = settings.getState().autoStartTrips && trip?.id === automaticTripId;
     if (!isAutomatic || trip.state !== 'recording') {
       stopDetector = null;
     } else if (shouldStopTrip(stopDetector, trip)) {
       startDetector = createStartDetector({ isSuppressed: false });
-      void stopTrip();
+      void stopTrip(getEndMonotonicMs(reading, previousState));
     } else {
       stopDetector = updateStopDetector(stopDetector, trip, reading);
     }
   }
 
   restoreAutomaticTripId().catch(logStorageError);
-  recorder.store.subscribe((state) => {
+  recorder.store.subscribe((state, previousState) => {
     // The user can press Stop after any reading of a trip.
     if (state.trip) startDetector = createStartDetector({ isSuppressed: !isStationary(state) });
     else checkStart(state);
-    checkStop(state);
+    checkStop(state, previousState);
   });
 }

@@ -1,3 +1,4 @@
+import { SIGNAL_TIMEOUT_MS } from '../tracking/signal';
 import type { LiveReading } from '../trips/liveReading';
 import { isStationary } from '../trips/stationary';
 import type { Trip } from '../trips/trip';
@@ -36,4 +37,13 @@ export function updateStopDetector(
 
 export function shouldStopTrip(detector: StopDetector | null, trip: Trip): boolean {
   return detector !== null && trip.idleS >= detector.stopAtIdleS;
+}
+
+/**
+ * A trip ends at its last fix, so that a final signal loss does not lower its average speed.
+ * Where no timer runs, `reading` is the first fix after that signal loss.
+ */
+export function getEndMonotonicMs(reading: LiveReading, previousReading: LiveReading): number {
+  const intervalMs = reading.fixMonotonicMs - previousReading.fixMonotonicMs;
+  return (intervalMs < SIGNAL_TIMEOUT_MS ? reading : previousReading).fixMonotonicMs;
 }
