@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, pressControl, renderApp, runInApp, typeText } from '../support/renderApp';
 import { createTestPhone } from '../support/testPhone';
 import { listSavedWalks, simulateWalk } from '../support/walking';
@@ -33,6 +33,16 @@ describe('Pedometer', () => {
     expect(screen.getByLabelText('Steps: 300')).toBeVisible();
   });
 
+  it('does not stop the walk on a double tap of Start', async () => {
+    const app = await renderPedometer();
+
+    await pressButton('Start');
+    await app.advanceTime(200);
+    await pressButton('Stop');
+
+    expect(screen.getByRole('button', { name: 'Stop' })).toBeVisible();
+  });
+
   it('opens the Walks list with one tap', async () => {
     await renderPedometer();
     await pressButton('All walks');
@@ -53,6 +63,44 @@ describe('Pedometer', () => {
   it('is blocked on a device without a satellite receiver', async () => {
     await renderPedometer({ locationAccess: 'noHardware' });
     expect(screen.getByText('This device cannot measure speed')).toBeVisible();
+  });
+});
+
+describe('pocket mode', () => {
+  async function renderPocketMode() {
+    const app = await renderRunningWalk({ countsStepsInBackground: false });
+    await pressButton('Pocket mode');
+    return app;
+  }
+
+  function queryUnlockButton() {
+    return screen.queryByRole('button', { name: 'Hold to unlock' });
+  }
+
+  it('is not offered by a phone that counts in the background', async () => {
+    await renderRunningWalk({ countsStepsInBackground: true });
+    expect(screen.queryByRole('button', { name: 'Pocket mode' })).toBeNull();
+  });
+
+  it('shows the live count', async () => {
+    const app = await renderPocketMode();
+    await runInApp(() => simulateWalk(app, { durationS: 5 }));
+    expect(screen.getByText('210 steps')).toBeVisible();
+  });
+
+  it.each([
+    ['a tap', 'press'],
+    ['Android’s Back button', 'requestClose'],
+  ])('stays locked after %s', async (_name, eventName) => {
+    await renderPocketMode();
+    await fireEvent(queryUnlockButton(), eventName);
+    expect(queryUnlockButton()).toBeVisible();
+  });
+
+  it('ends with a long press', async () => {
+    await renderPocketMode();
+    await fireEvent(queryUnlockButton(), 'longPress');
+    expect(queryUnlockButton()).toBeNull();
   });
 });
 

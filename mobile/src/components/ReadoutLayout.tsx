@@ -5,7 +5,7 @@ import { SIZE, SPACING } from '../theme/tokens';
 import { useWindowLayout } from '../theme/useWindowLayout';
 
 /** A readout is illegible in less room, so the page scrolls instead of shrinking it further. */
-const MIN_READOUT_SIZE = 200;
+const MIN_READOUT_SIZE = 176;
 const SIDE_PANEL_WIDTH = '42%';
 
 export interface AreaSize {

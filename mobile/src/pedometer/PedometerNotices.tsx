@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { useRuntime } from '../runtime/useRuntime';
+import { PocketModeButton } from './PocketModeButton';
 import { useMotionAccess } from './useMotionAccess';
 import { useWalkState } from './useWalkState';
 
@@ -37,10 +38,9 @@ function CountingNotice(): ReactElement | null {
     case 'granted':
       if (!hasWalk || services.stepCounter.countsInBackground) return null;
       return (
-        <Notice
-          tone="info"
-          message="Locking the phone or leaving Waymeter can miss steps. Use Pocket mode instead."
-        />
+        <Notice tone="info" message="Keep Waymeter on screen. A locked phone can miss steps.">
+          <PocketModeButton />
+        </Notice>
       );
   }
 }

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../components/Button';
+import { useDoubleTapGuard } from '../runtime/useDoubleTapGuard';
 import { useRuntime } from '../runtime/useRuntime';
 import { useMotionAccess } from './useMotionAccess';
 import { useWalkState } from './useWalkState';
@@ -10,8 +11,7 @@ export function WalkButton(): ReactElement {
   const { access, walkRecorder } = useRuntime();
   const motionAccess = useMotionAccess();
   const hasWalk = useWalkState((state) => state.walk !== null);
-  // Keeps the second tap of a double tap from starting another walk.
-  const [isStopping, setIsStopping] = useState(false);
+  const runUnlessDoubleTap = useDoubleTapGuard();
 
   async function startWalk(): Promise<void> {
     if (motionAccess === 'undetermined') await access.requestMotion();
@@ -19,15 +19,21 @@ export function WalkButton(): ReactElement {
   }
 
   async function stopWalk(): Promise<void> {
-    setIsStopping(true);
     const walk = await walkRecorder.stopWalk();
     if (walk) router.navigate(`/walks/${walk.id}`);
-    setIsStopping(false);
   }
 
-  if (hasWalk || isStopping) {
-    return <Button label="Stop" icon="stop" isLarge isBusy={isStopping} onPress={stopWalk} />;
+  if (hasWalk) {
+    return <Button label="Stop" icon="stop" isLarge onPress={() => runUnlessDoubleTap(stopWalk)} />;
   }
   const isDisabled = motionAccess === 'denied' || motionAccess === 'noHardware';
-  return <Button label="Start" icon="play" isLarge isDisabled={isDisabled} onPress={startWalk} />;
+  return (
+    <Button
+      label="Start"
+      icon="play"
+      isLarge
+      isDisabled={isDisabled}
+      onPress={() => runUnlessDoubleTap(startWalk)}
+    />
+  );
 }
