@@ -88,12 +88,15 @@ describe('pocket mode', () => {
     expect(screen.getByText('210 steps')).toBeVisible();
   });
 
-  it.each([
-    ['a tap', 'press'],
-    ['Android’s Back button', 'requestClose'],
-  ])('stays locked after %s', async (_name, eventName) => {
+  it('stays locked after a tap', async () => {
     await renderPocketMode();
-    await fireEvent(queryUnlockButton(), eventName);
+    await pressButton('Hold to unlock');
+    expect(queryUnlockButton()).toBeVisible();
+  });
+
+  it('stays locked after the Back button', async () => {
+    await renderPocketMode();
+    await fireEvent(screen.getByLabelText('Touch lock'), 'requestClose');
     expect(queryUnlockButton()).toBeVisible();
   });
 
