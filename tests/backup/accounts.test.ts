@@ -89,7 +89,7 @@ describe('the server check', () => {
 describe('tokens', () => {
   it('are refreshed once for concurrent 401s', async () => {
     const app = await backend.launchSignedIn({ isForeground: false });
-    expireAccessToken(app.phone);
+    expireAccessToken(app.phone, /devices/);
 
     const results = await Promise.all([listDevices(app), listDevices(app), listDevices(app)]);
 
@@ -104,7 +104,7 @@ describe('tokens', () => {
     ['gets a 401 from a proxy', () => new Response('Unauthorised', { status: 401 })],
   ])('survive a refresh that %s', async (_, handler) => {
     const app = await backend.launchSignedIn({ isForeground: false });
-    expireAccessToken(app.phone);
+    expireAccessToken(app.phone, /devices/);
     const stopIntercepting = app.phone.proxy.interceptRequests(/refresh/, handler);
     await expect(listDevices(app)).rejects.toThrow();
 

@@ -6,12 +6,12 @@ const POLL_INTERVAL_MS = 10;
 const MAX_POLL_COUNT = 3000;
 
 /** Repeats `assertion` until it passes. It uses real time, also under Jest's fake timers. */
-export async function waitUntilPassing(assertion) {
+export async function waitUntilPassing(assertion, waitForDelay = setTimeout) {
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
     try {
       return await assertion();
     } catch {
-      await setTimeout(POLL_INTERVAL_MS);
+      await waitForDelay(POLL_INTERVAL_MS);
     }
   }
   return assertion();
@@ -105,10 +105,10 @@ export async function dropResponse(forward) {
   dropRequest();
 }
 
-/** Makes the server refuse the access token of `phone` until it is refreshed. */
-export function expireAccessToken({ proxy }) {
+/** Makes the server refuse the phone's access token on matching requests until it is refreshed. */
+export function expireAccessToken({ proxy }, pattern) {
   const refreshCount = proxy.countRequests(/refresh/);
-  proxy.interceptRequests(/^\w+ \/(?!auth)/, (forward, { headers }) => {
+  proxy.interceptRequests(pattern, (forward, { headers }) => {
     if (proxy.countRequests(/refresh/) === refreshCount) headers.set('Authorization', 'Bearer old');
     return forward();
   });

@@ -1,0 +1,28 @@
+import { test as baseTest, expect } from '@playwright/test';
+import { startDisposableBackend } from '@waymeter/dev/node/disposableBackend';
+import { openApp } from './app';
+import { collectConsoleProblems } from './fixtures';
+
+/** A test with its own real `backend`. `openPhone` opens the app in a new browser profile. */
+export const test = baseTest.extend({
+  async backend({}, runTest) {
+    const backend = await startDisposableBackend();
+    await runTest(backend);
+    await backend.stop();
+  },
+
+  async openPhone({ browser, backend }, runTest) {
+    const phones = [];
+    await runTest(async (storedValues) => {
+      const page = await browser.newPage();
+      phones.push({ page, problems: collectConsoleProblems(page) });
+      await openApp(page, '/', storedValues);
+      await page.evaluate((origin) => {
+        globalThis.simulator.services.serverTransport.developmentOrigin = origin;
+      }, backend.origin);
+      return page;
+    });
+    await Promise.all(phones.map(({ page }) => page.close()));
+    expect(phones.flatMap(({ problems }) => problems)).toEqual([]);
+  },
+});
