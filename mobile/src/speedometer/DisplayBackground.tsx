@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
 import { useAlertNotice } from '../alerts/useAlertNotice';
 import { createStylesHook } from '../theme/createStylesHook';
+import { CAUTION_COLORS } from './cautionColors';
 
 /** Red during an alert. A caution frames it in amber, which shows from the corner of the eye. */
 export function DisplayBackground({
@@ -23,8 +24,9 @@ const useStyles = createStylesHook((colors) => ({
   cautionFrame: {
     position: 'absolute',
     inset: 0,
-    borderWidth: 4,
-    borderColor: colors.warning,
+    borderWidth: 5,
+    borderColor: CAUTION_COLORS.page,
+    boxShadow: `inset 0 0 0 1px ${CAUTION_COLORS.text}`,
     pointerEvents: 'none',
   },
 }));

@@ -2,11 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Colors } from '../theme/colors';
 import { useColors } from '../theme/useColors';
+import { LINE_HEIGHT_EM } from './textMetrics';
 
 /** The display's small text follows the system's font scale up to this, to leave the speed its room. */
 export const MAX_DISPLAY_FONT_SCALE = 1.3;
-
-export const LINE_HEIGHT_EM = 1.25;
 
 interface DisplayTextProps extends TextProps {
   fontSize: number;

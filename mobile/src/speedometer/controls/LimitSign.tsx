@@ -6,7 +6,7 @@ import { useSettings } from '../../settings/useSettings';
 import { SIZE } from '../../theme/tokens';
 import { useColors } from '../../theme/useColors';
 import { DisplayText } from '../DisplayText';
-import { estimateWidthEm } from '../textWidth';
+import { estimateWidthEm } from '../textMetrics';
 
 /** The colours of road signs, which drivers recognise on any display colours. */
 const MAXIMUM_SIGN = {

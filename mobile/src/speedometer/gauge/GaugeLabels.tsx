@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { DisplayText, LINE_HEIGHT_EM } from '../DisplayText';
-import { estimateWidthEm } from '../textWidth';
+import { DisplayText } from '../DisplayText';
+import { estimateWidthEm, LINE_HEIGHT_EM } from '../textMetrics';
 import { DIAL_RADIUS, getDialPoint } from './gaugeGeometry';
 import { getLabelValues, type GaugeRange } from './gaugeRange';
 

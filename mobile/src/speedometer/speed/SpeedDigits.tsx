@@ -14,6 +14,9 @@ import {
   planDigits,
 } from './digitsPlan';
 
+/** Without decimals to its right, a lone digit looks off centre unless the zeros show faintly. */
+const LEADING_ZERO_OPACITY = 0.08;
+
 function useDigitCount(integerValue: number): number {
   const [previousCount, setPreviousCount] = useState(MIN_DIGIT_COUNT);
   const digitCount = getDigitCount(previousCount, integerValue);
@@ -21,7 +24,7 @@ function useDigitCount(integerValue: number): number {
   return digitCount;
 }
 
-/** The speed at the largest size that fits. Invisible leading zeros keep each digit in place. */
+/** The speed at the largest size that fits. Transparent leading zeros keep each digit in place. */
 export function SpeedDigits({ speedMs, size }: { speedMs: number; size: Size }): ReactElement {
   const speed = formatSpeed(speedMs, useSettings());
   const [integer = '', decimals] = speed.value.split('.');
@@ -38,7 +41,7 @@ export function SpeedDigits({ speedMs, size }: { speedMs: number; size: Size }):
           <DisplayText
             aria-hidden
             fontSize={plan.integerFontSize}
-            style={{ lineHeight, opacity: 0 }}
+            style={{ lineHeight, opacity: fraction === '' ? LEADING_ZERO_OPACITY : 0 }}
           >
             {leadingZeros}
           </DisplayText>

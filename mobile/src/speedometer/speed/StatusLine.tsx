@@ -6,9 +6,11 @@ import { useRecorderState } from '../../runtime/useRecorderState';
 import { useIsScreenVisible } from '../../runtime/useVisibleStore';
 import type { Colors } from '../../theme/colors';
 import { createStylesHook } from '../../theme/createStylesHook';
+import { ColorOverrideContext, useColors } from '../../theme/useColors';
+import { CAUTION_COLORS } from '../cautionColors';
 import { DisplayText } from '../DisplayText';
 import type { Size } from '../MeasuredView';
-import { estimateWidthEm } from '../textWidth';
+import { estimateWidthEm } from '../textMetrics';
 
 const PILL_HEIGHT_EM = 1.75;
 const PILL_MARGIN_EM = 0.28;
@@ -18,7 +20,7 @@ const DECORATION_WIDTH_EM = 2 * PILL_PADDING_EM + 1 + ICON_GAP_EM;
 
 const APPEARANCES = {
   alert: { icon: 'warning', color: 'page' },
-  caution: { icon: 'alert-circle', color: 'page' },
+  caution: { icon: 'alert-circle', color: 'text' },
   searching: { icon: 'locate', color: 'text' },
   paused: { icon: 'pause', color: 'page' },
 } satisfies Record<string, { icon: IconName; color: keyof Colors }>;
@@ -47,13 +49,8 @@ function useAlertAnnouncement(status: Status | null): void {
   }, [alertText]);
 }
 
-/** Names an alert, a caution, a signal loss or a pause. */
-export function StatusLine({ size }: { size: Size }): ReactElement | null {
+function StatusPill({ status, size }: { status: Status; size: Size }): ReactElement {
   const styles = useStyles();
-  const status = useStatus();
-  useAlertAnnouncement(status);
-  if (!status) return null;
-
   const { icon, color } = APPEARANCES[status.level];
   const fontSize = Math.min(
     size.height / (PILL_HEIGHT_EM + 2 * PILL_MARGIN_EM),
@@ -75,10 +72,23 @@ export function StatusLine({ size }: { size: Size }): ReactElement | null {
   );
 }
 
+/** Names an alert, a caution, a signal loss or a pause. */
+export function StatusLine({ size }: { size: Size }): ReactElement | null {
+  const colors = useColors();
+  const status = useStatus();
+  useAlertAnnouncement(status);
+  if (!status) return null;
+  return (
+    <ColorOverrideContext value={status.level === 'caution' ? CAUTION_COLORS : colors}>
+      <StatusPill status={status} size={size} />
+    </ColorOverrideContext>
+  );
+}
+
 const useStyles = createStylesHook((colors) => ({
   pill: { flexDirection: 'row', alignItems: 'center' },
   alert: { backgroundColor: colors.text },
-  caution: { backgroundColor: colors.warning },
+  caution: { backgroundColor: colors.page, borderWidth: 1, borderColor: colors.text },
   searching: { backgroundColor: colors.track },
   paused: { backgroundColor: colors.text },
 }));

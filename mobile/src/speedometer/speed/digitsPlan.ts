@@ -1,7 +1,6 @@
 import { formatNumber } from '../../units/numberFormat';
-import { LINE_HEIGHT_EM } from '../DisplayText';
 import type { Size } from '../MeasuredView';
-import { estimateWidthEm } from '../textWidth';
+import { estimateWidthEm, LINE_HEIGHT_EM } from '../textMetrics';
 
 export const MIN_DIGIT_COUNT = 2;
 /** A digit position is released below this share of the speed that needed it: 75 for 100. */

@@ -1,7 +1,7 @@
 import type { MetricId } from '../../metrics/metrics';
 import { TYPOGRAPHY } from '../../theme/tokens';
 import type { Quantity } from '../../units/numberFormat';
-import { estimateWidthEm } from '../textWidth';
+import { estimateWidthEm } from '../textMetrics';
 
 const WIDEST_SPEED = { value: '1,260.00', unit: 'km/h' };
 const WIDEST_DURATION = { value: '99:59:59' };

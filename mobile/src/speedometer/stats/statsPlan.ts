@@ -1,4 +1,4 @@
-import { SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import { SIZE, SPACING, TYPOGRAPHY } from '../../theme/tokens';
 import { getStatIds, type Layout } from '../layouts/layouts';
 import type { Size } from '../MeasuredView';
 import { getStatWidth, type StatId } from './statWidths';
@@ -73,5 +73,5 @@ export function planStats(layout: Layout, size: Size, fontScale: number): StatsP
   const table = fitTable(ids, columnCount, size.width, maxScale);
   const rows = fitRows(table, size.height * MAX_SHARE);
   const height = rows.length * ROW_HEIGHT * table.textScale + 2 * STATS_PADDING.vertical;
-  return { ...table, rows, width: size.width, height };
+  return { ...table, rows, width: size.width, height: Math.max(SIZE.touchTarget, height) };
 }

@@ -1,3 +1,5 @@
+export const LINE_HEIGHT_EM = 1.25;
+
 /**
  * Bold advance widths in em. Roboto's figures are 0.57 em wide and San Francisco's are wider, so
  * these values leave a margin for both.
