@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
 import { createStylesHook } from '../theme/createStylesHook';
 import { SIZE, SPACING } from '../theme/tokens';
-import { useColors } from '../theme/useColors';
 import { Icon, type IconName } from './Icon';
+import { ThemedSwitch } from './ThemedSwitch';
 import { ThemedText } from './ThemedText';
 import { TouchTarget } from './TouchTarget';
 
@@ -65,25 +65,10 @@ interface SwitchRowProps extends RowText {
   onChange(isOn: boolean): void;
 }
 
-/** `children` are further controls, placed before the switch. */
-export function SwitchRow({
-  isOn,
-  onChange,
-  children,
-  ...text
-}: PropsWithChildren<SwitchRowProps>): ReactElement {
-  const colors = useColors();
+export function SwitchRow({ isOn, onChange, ...text }: SwitchRowProps): ReactElement {
   return (
     <ListRow {...text}>
-      {children}
-      <Switch
-        aria-label={text.label}
-        value={isOn}
-        onValueChange={onChange}
-        hitSlop={SPACING.md}
-        trackColor={{ true: colors.accent, false: colors.outline }}
-        thumbColor="#FFFFFF"
-      />
+      <ThemedSwitch label={text.label} isOn={isOn} onChange={onChange} />
     </ListRow>
   );
 }
