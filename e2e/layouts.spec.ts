@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { test as baseTest, expect } from '@playwright/test';
 import { openApp, pressButton, setScenario } from './support/app';
 import { test } from './support/fixtures';
 import { expectNoGeometryProblems, findGeometryProblems } from './support/geometry';
@@ -60,6 +60,20 @@ function getFractionBox(page) {
     .boundingBox();
 }
 
+/** Changes the speed, and counts the positions of the gauge's arc until it is full. */
+async function countArcPositions(page) {
+  await showSpeed(page, '36.00');
+  return page.getByTestId('speed-arc').evaluate(async (arc) => {
+    const offsets = new Set();
+    globalThis.simulator.scenario.setState({ speedKmh: 160 });
+    while (!offsets.has(0)) {
+      await new Promise(requestAnimationFrame);
+      offsets.add(Math.round(Number(arc.getAttribute('stroke-dashoffset'))));
+    }
+    return offsets.size;
+  });
+}
+
 for (const viewport of VIEWPORTS) {
   test(`every layout fits ${viewport.width}x${viewport.height}`, async ({ page }) => {
     await page.setViewportSize(viewport);
@@ -117,6 +131,34 @@ test('the digits keep their size and position around 100', async ({ page }) => {
   const box = await getFractionBox(page);
   expect(box.x).toBeCloseTo(expectedBox.x, 0);
   expect(box.height).toBe(expectedBox.height);
+});
+
+test('the display stays inside the safe area', async ({ page }) => {
+  const insets = { top: 24, left: 47, right: 47, bottom: 21 };
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  await page.setViewportSize({ width: 844, height: 390 });
+  await openApp(page, '/', FULL_DISPLAY_VALUES);
+
+  const { x, y, width, height } = await page.getByRole('button', { name: 'Start' }).boundingBox();
+
+  expect(y).toBeGreaterThan(insets.top);
+  expect(x + width).toBeLessThan(844 - insets.right);
+  expect(y + height).toBeLessThan(390 - insets.bottom);
+});
+
+test('the gauge sweeps to a new speed', async ({ page }) => {
+  await openApp(page);
+
+  expect(await countArcPositions(page)).toBeGreaterThan(2);
+});
+
+// Reanimated logs a warning in development when motion is reduced, so the console is not checked.
+baseTest('the gauge jumps to a new speed when motion is reduced', async ({ page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await openApp(page);
+
+  expect(await countArcPositions(page)).toBe(2);
 });
 
 test('touch lock keeps a tap from reaching the rail', async ({ page }) => {

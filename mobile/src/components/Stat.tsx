@@ -4,6 +4,9 @@ import { TYPOGRAPHY } from '../theme/tokens';
 import { joinQuantity, type Quantity } from '../units/numberFormat';
 import { ThemedText } from './ThemedText';
 
+/** Keeps a label at 11 dp or more. */
+const MIN_LABEL_SCALE = 11 / TYPOGRAPHY.caption.fontSize;
+
 interface StatProps {
   label: string;
   quantity: Quantity;
@@ -20,16 +23,20 @@ function getScaleProps(variant: keyof typeof TYPOGRAPHY, textScale?: number): Te
 
 /** A labelled measurement, which a screen reader reads as one phrase. */
 export function Stat({ label, quantity, textScale }: StatProps): ReactElement {
-  const captionProps = getScaleProps('caption', textScale);
+  const labelScale = textScale && Math.max(textScale, MIN_LABEL_SCALE);
   return (
     <View accessible role="group" aria-label={`${label}: ${joinQuantity(quantity)}`}>
-      <ThemedText variant="caption" color="secondaryText" {...captionProps}>
+      <ThemedText variant="caption" color="secondaryText" {...getScaleProps('caption', labelScale)}>
         {label}
       </ThemedText>
       <ThemedText variant="measurement" {...getScaleProps('measurement', textScale)}>
         {quantity.value}
         {quantity.unit !== undefined && (
-          <ThemedText variant="caption" color="secondaryText" {...captionProps}>
+          <ThemedText
+            variant="caption"
+            color="secondaryText"
+            {...getScaleProps('caption', textScale)}
+          >
             {` ${quantity.unit}`}
           </ThemedText>
         )}

@@ -23,7 +23,7 @@ export function MeasuredView({ children }: MeasuredViewProps): ReactElement {
   }
 
   return (
-    <View style={styles.fill} onLayout={handleLayout}>
+    <View testID="measured-view" style={styles.fill} onLayout={handleLayout}>
       <View style={StyleSheet.absoluteFill}>{children(size)}</View>
     </View>
   );

@@ -16,7 +16,7 @@ const MIN_LABELLED_DIAMETER = 250;
 
 /** The box of the digits and their unit, in dial units. */
 const LABELLED_DIGITS_BOX = { top: 31, width: 59, height: 44 };
-const UNLABELLED_DIGITS_BOX = { top: 27, width: 76, height: 53 };
+const UNLABELLED_DIGITS_BOX = { top: 27, width: 72, height: 53 };
 
 interface GaugeProps {
   speedMs: number;

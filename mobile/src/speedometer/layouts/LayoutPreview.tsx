@@ -18,6 +18,8 @@ const DISPLAY_SIZES: Record<Orientation, Size> = {
   landscape: { width: 640, height: 320 },
 };
 const SCALE = 0.24;
+/** Stands for the toolbar. */
+const TOP_PADDING = SPACING.sm;
 const EXAMPLE_SPEED_MS = 24.283;
 const EXAMPLE_HEADING_DEG = 47;
 
@@ -40,7 +42,7 @@ export function LayoutPreview({ layout }: { layout: Layout }): ReactElement {
   const size = DISPLAY_SIZES[layout.orientation];
   const frame = {
     width: size.width * SCALE,
-    height: size.height * SCALE,
+    height: size.height * SCALE + TOP_PADDING,
     backgroundColor: colors.page,
   };
   const transform = [{ scale: SCALE }, { scaleX: layout.isHud && hudMirror ? -1 : 1 }];
@@ -82,6 +84,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    paddingTop: TOP_PADDING,
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: RADIUS.segment,

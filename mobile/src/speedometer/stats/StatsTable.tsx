@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { STATS_PADDING, type StatsPlan } from './statsPlan';
+import { STATS_COLUMN_GAP, STATS_PADDING, type StatsPlan } from './statsPlan';
 import type { StatId } from './statWidths';
 
 interface StatsTableProps {
@@ -32,5 +32,5 @@ const styles = StyleSheet.create({
     paddingVertical: STATS_PADDING.vertical,
     pointerEvents: 'none',
   },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', gap: STATS_COLUMN_GAP },
 });

@@ -4,6 +4,7 @@ import type { Size } from '../MeasuredView';
 import { getStatWidth, type StatId } from './statWidths';
 
 export const STATS_PADDING = { horizontal: SPACING.lg, vertical: 2 };
+export const STATS_COLUMN_GAP = 6;
 
 const ROW_HEIGHT = TYPOGRAPHY.caption.lineHeight + TYPOGRAPHY.measurement.lineHeight + SPACING.md;
 /** The share of the display's height or width that stats may take from the speed. */
@@ -39,7 +40,7 @@ function fitTable(
     Math.max(...ids.filter((_id, index) => index % columnCount === columnIndex).map(getStatWidth)),
   );
   const contentWidth = columnWidths.reduce((sum, width) => sum + width, 0);
-  const padding = 2 * STATS_PADDING.horizontal;
+  const padding = 2 * STATS_PADDING.horizontal + (columnCount - 1) * STATS_COLUMN_GAP;
   const textScale = Math.min(maxScale, (maxWidth - padding) / contentWidth);
   return { rows, columnWidths, textScale, width: contentWidth * textScale + padding };
 }
