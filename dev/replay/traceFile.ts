@@ -1,3 +1,4 @@
+import { CSV_COLUMNS } from '@waymeter/mobile/src/export/csv';
 import type { Fix } from '@waymeter/mobile/src/tracking/fix';
 import { parseDecimal } from '@waymeter/mobile/src/units/numberInput';
 import Papa from 'papaparse';
@@ -12,7 +13,6 @@ class TraceError extends Error {
 type Column = keyof Fix;
 type Range = [min: number, max: number];
 
-const COLUMNS: Column[] = ['t', 'lat', 'lon', 'altM', 'speedMs', 'accuracyM', 'headingDeg'];
 /** From 1973 to 2286 in milliseconds, so that seconds and microseconds are refused. */
 const EPOCH_MS_RANGE: Range = [1e11, 1e13];
 
@@ -70,7 +70,7 @@ export function parseTrace(csv: string): [Fix, ...Fix[]] {
     rows.findIndex((cells) => cells.map(normalizeName).includes('lat')),
   );
   const header = rows[headerIndex]?.map(normalizeName) ?? [];
-  const missingColumns = COLUMNS.filter((column) => !header.includes(normalizeName(column)));
+  const missingColumns = CSV_COLUMNS.filter((column) => !header.includes(normalizeName(column)));
   if (missingColumns.length > 0) {
     throw new TraceError(headerIndex, `the header lacks ${missingColumns.join(', ')}`);
   }

@@ -1,9 +1,16 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import type { Coordinate } from '../tracking/geodesy';
 
-export interface MapRegion {
+/** In dp. */
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A view of the Web Mercator projection with north up. */
+export interface MapCamera {
   center: Coordinate;
-  latSpanDeg: number;
+  /** The degrees of longitude across the map's width. */
   lonSpanDeg: number;
 }
 
@@ -14,21 +21,32 @@ export interface MapLine {
 }
 
 export interface MapMarker {
-  kind: 'start' | 'position' | 'selection';
+  kind: 'start' | 'end' | 'position' | 'selection';
   coordinate: Coordinate;
 }
 
-export interface MapViewProps {
-  /** The camera moves to each new region. Null leaves it where the user put it. */
-  region: MapRegion | null;
+export type TileFailure = 'loadError' | 'missingKey';
+
+/** What the map with tiles and the grid both draw. */
+export interface MapContentProps {
+  /** The size of the parent, which is never empty. */
+  size: Size;
+  camera: MapCamera;
   lines: MapLine[];
+  /** At most one of each kind. A later marker covers an earlier one. */
   markers: MapMarker[];
   routeColor: string;
-  isInteractive: boolean;
+  routeWidth: number;
+  renderMarker(kind: MapMarker['kind']): ReactElement;
+  /** Called from the start of a pan or zoom to its end. */
+  onUserMove(camera: MapCamera): void;
+}
+
+export interface MapViewProps extends MapContentProps {
+  /** True while `camera` is the result of `onUserMove`, which the map must not apply again. */
+  isUserCamera: boolean;
   onTilesLoaded(): void;
-  /** Called when the map knows that it cannot show tiles, such as on Android without a key. */
-  onTilesFailed(): void;
-  onUserPan(): void;
+  onTilesFailed(failure: TileFailure): void;
 }
 
 /** A map with tiles that fills its parent. */

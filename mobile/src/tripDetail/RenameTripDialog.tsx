@@ -9,17 +9,11 @@ import { FormInput } from '../components/FormInput';
 import { WRITE_FAILURE_MESSAGE } from '../runtime/useAwaitWrite';
 import { useRuntime } from '../runtime/useRuntime';
 import type { Trip } from '../trips/trip';
+import { createSingleLineSchema } from '../units/textInput';
 
 const MAX_NAME_LENGTH = 100;
-/** Pasted text can hold line breaks and control characters, which XML and file names refuse. */
-const WHITESPACE_AND_CONTROLS = /[\s\u0000-\u001f\u007f-\u009f]+/g;
 
-const nameSchema = z
-  .string()
-  .overwrite((name) => name.replace(WHITESPACE_AND_CONTROLS, ' '))
-  .trim()
-  .min(1, 'Enter a name.')
-  .max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
+const nameSchema = createSingleLineSchema(MAX_NAME_LENGTH).min(1, 'Enter a name.');
 
 export function RenameTripDialog({ trip, onClose }: { trip: Trip; onClose(): void }): ReactElement {
   const { trips, services } = useRuntime();

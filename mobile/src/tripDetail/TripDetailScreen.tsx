@@ -1,6 +1,6 @@
+import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../components/IconButton';
-import { ScrollContent } from '../components/ScrollContent';
 import { DeleteRecordDialog } from '../history/DeleteRecordDialog';
 import { RecordContent, useRouteRecord } from '../history/RecordContent';
 import { navigateBack } from '../navigation/navigateBack';
@@ -8,8 +8,7 @@ import { StackPage } from '../navigation/StackPage';
 import { useRuntime } from '../runtime/useRuntime';
 import type { Trip } from '../trips/trip';
 import { RenameTripDialog } from './RenameTripDialog';
-import { TripHeadline } from './TripHeadline';
-import { TripStatistics } from './TripStatistics';
+import { TripReview } from './TripReview';
 
 function TripActions({ trip }: { trip: Trip }): ReactElement {
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
@@ -38,13 +37,10 @@ export function TripDetailScreen(): ReactElement {
       title={query.data?.name ?? 'Trip'}
       actions={query.data && <TripActions trip={query.data} />}
     >
+      {/* On iOS 26 a swipe anywhere goes back, which would take over a drag on the chart. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <RecordContent kind="trip" query={query}>
-        {(trip) => (
-          <ScrollContent>
-            <TripHeadline trip={trip} />
-            <TripStatistics trip={trip} />
-          </ScrollContent>
-        )}
+        {(trip) => <TripReview key={trip.id} trip={trip} />}
       </RecordContent>
     </StackPage>
   );
