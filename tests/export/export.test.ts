@@ -1,10 +1,11 @@
 import { gpx as convertGpx } from '@tmcw/togeojson';
+import { storeTrip } from '@waymeter/dev/node/storeTrip';
 import { replayTrace } from '@waymeter/dev/replay/replayTrace';
 import { parseTrace } from '@waymeter/dev/replay/traceFile';
 import { createExportFile } from '@waymeter/mobile/src/export/exportFile';
 import { DOMParser, onWarningStopParsing } from '@xmldom/xmldom';
 import { launchRuntime } from '../support/testPhone';
-import { createPoints, storeTrip } from '../support/testPoints';
+import { createPoints } from '../support/testPoints';
 
 const GARMIN_NAMESPACE = 'http://www.garmin.com/xmlschemas/TrackPointExtension/v2';
 

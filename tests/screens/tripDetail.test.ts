@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { storeTrip } from '@waymeter/dev/node/storeTrip';
 import { pressButton, renderApp, runInApp, typeText } from '../support/renderApp';
 import {
   countPathCommands,
@@ -8,7 +9,7 @@ import {
   setLayout,
 } from '../support/renderedMap';
 import { launchRuntime } from '../support/testPhone';
-import { createPoints, storeTrip } from '../support/testPoints';
+import { createPoints } from '../support/testPoints';
 
 const CHART_SIZE = { width: 300, height: 120 };
 const WRITE_FAILURE = 'Could not save the change. Free some storage and try again.';

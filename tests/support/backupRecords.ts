@@ -1,46 +1,24 @@
-import { upsertRow } from '@waymeter/mobile/src/storage/recordTable';
-import { insertPoints } from '@waymeter/mobile/src/trips/pointTable';
-import { TRIP_TABLE } from '@waymeter/mobile/src/trips/tripRepository';
+import { storeTrip } from '@waymeter/dev/node/storeTrip';
 import { randomUUID } from 'node:crypto';
+import { createPoints } from './testPoints';
 
 const MAX_RECORD_COUNT = 1000;
 
-function createRecordFields({ phone }) {
-  const startedAt = new Date(phone.clock.now()).toISOString();
-  return { id: randomUUID(), state: 'finished', startedAt, endedAt: startedAt };
-}
-
 /** Stores a finished trip without recording it, and announces it as Stop does. */
 export async function addTrip(app, { pointCount = 3, name = 'Trip' } = {}) {
-  const trip = {
-    ...createRecordFields(app),
-    name,
-    distanceM: pointCount * 10,
-    gapDistanceM: 0,
-    maxSpeedMs: 10,
-    avgSpeedMs: 10,
-    movingAvgMs: 10,
-    movingS: pointCount,
-    idleS: 0,
-    pausedS: 0,
-    pointCount,
-  };
-  const points = Array.from({ length: pointCount }, (_, sequence) => ({
-    ...app.phone.generateFix(app.phone.clock.now() + sequence * 1000, { speedMs: 10 }),
-    sequence,
-    segmentIndex: 0,
-  }));
-  await app.database.write(async (sql) => {
-    await upsertRow(sql, TRIP_TABLE, trip);
-    await insertPoints(sql, trip.id, points);
-  });
+  const { clock, generateFix } = app.phone;
+  const points = createPoints(pointCount, (index) =>
+    generateFix(clock.now() + index * 1000, { speedMs: 10 }),
+  );
+  const trip = await storeTrip(app, points, { name });
   app.events.emit('historyChanged');
   return trip;
 }
 
 export async function addWalk(app) {
+  const startedAt = new Date(app.phone.clock.now()).toISOString();
   const totals = { steps: 1000, distanceM: 750, kcal: 35, elapsedS: 600, maxSpeedMs: 1.5 };
-  const walk = { ...createRecordFields(app), ...totals };
+  const walk = { id: randomUUID(), state: 'finished', startedAt, endedAt: startedAt, ...totals };
   await app.walks.saveWalk(walk);
   return walk;
 }

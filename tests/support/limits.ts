@@ -4,7 +4,7 @@ export function convertKmh(speedKmh) {
   return speedKmh === null ? null : speedKmh / 3.6;
 }
 
-export function createLimit({ minKmh = null, maxKmh = null, ...fields }) {
+function createLimit({ minKmh = null, maxKmh = null, ...fields }) {
   return {
     id: `${minKmh}-${maxKmh}`,
     label: '',

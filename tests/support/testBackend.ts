@@ -77,6 +77,9 @@ export function setUpBackend(transportOverrides = {}) {
       await app.backup.backUpNow();
       return { ...app, credentials };
     },
+    /** In the background there is no socket, so only the test starts a synchronisation. */
+    launchInBackground: (credentials) =>
+      backend.launchSignedIn({ credentials, isForeground: false }),
   };
 
   beforeAll(async () => {
