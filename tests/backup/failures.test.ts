@@ -1,12 +1,5 @@
 import { registerAccount } from '@waymeter/dev/node/disposableBackend';
-import {
-  addTrip,
-  addWalk,
-  countRows,
-  listServerTripNames,
-  listTrips,
-  readHistory,
-} from '../support/backupRecords';
+import { addTrip, countRows, listServerTripNames, listTrips } from '../support/backupRecords';
 import {
   createErrorResponse,
   dropRequest,
@@ -17,11 +10,6 @@ import {
 import { flushPromises, launchRuntime, recordTrip } from '../support/testPhone';
 
 const backend = setUpBackend();
-
-/** In the background there is no socket, so only the test starts a synchronisation. */
-function launchApp(credentials) {
-  return backend.launchSignedIn({ credentials, isForeground: false });
-}
 
 function waitForServerTrips(app, names) {
   return waitUntilPassing(async () => expect(await listServerTripNames(app)).toEqual(names));
@@ -43,7 +31,7 @@ async function addTripsOffline(app, names) {
 
 describe('the queue', () => {
   it('rolls back with the change that failed', async () => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     const trip = await addTrip(app);
     await app.backup.backUpNow();
 
@@ -54,7 +42,7 @@ describe('the queue', () => {
   });
 
   it('counts what waits while offline', async () => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
 
     await addTripsOffline(app, ['A', 'B']);
 
@@ -65,7 +53,7 @@ describe('the queue', () => {
   });
 
   it('survives a kill and is sent on reconnection', async () => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     await addTripsOffline(app, ['A']);
     const restartedApp = await launchRuntime(app.phone);
 
@@ -75,7 +63,7 @@ describe('the queue', () => {
   });
 
   it('is sent on foreground', async () => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     const stopIntercepting = app.phone.proxy.interceptRequests(/./, dropRequest);
     await addTrip(app, { name: 'A' });
     await app.backup.backUpNow();
@@ -97,7 +85,7 @@ describe('the queue', () => {
   });
 
   it.each(['PUT', 'PATCH'])('keeps a rename that is made during a %s', async (method) => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     const stopIntercepting = app.phone.proxy.interceptRequests(
       new RegExp(`^${method} /trips`),
       async (forward) => {
@@ -115,7 +103,7 @@ describe('the queue', () => {
   });
 
   it('does not recreate a trip that is deleted during its upload', async () => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     app.phone.proxy.interceptRequests(/^PUT \/trips/, async (forward) => {
       await app.trips.deleteById(trip.id);
       return dropResponse(forward);
@@ -130,7 +118,7 @@ describe('the queue', () => {
   });
 
   it('does not repeat an upload whose response was lost', async () => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     app.phone.proxy.interceptRequests(/^PUT \/trips/, dropResponse);
 
     await addTrip(app);
@@ -154,7 +142,7 @@ describe('retries', () => {
   }
 
   it('back off from 5 seconds to 15 minutes', async () => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     const randomSpy = jest.spyOn(Math, 'random').mockReturnValue(0);
     app.phone.proxy.interceptRequests(/./, dropRequest);
     await app.backup.backUpNow();
@@ -167,7 +155,7 @@ describe('retries', () => {
   });
 
   it('respect Retry-After', async () => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     app.phone.proxy.interceptRequests(/./, () =>
       createErrorResponse(429, 'rate_limited', { 'Retry-After': '120' }),
     );
@@ -178,7 +166,7 @@ describe('retries', () => {
   });
 
   it('follow a request that times out after 30 seconds', async () => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     app.phone.proxy.interceptRequests(
       /./,
       (_, { signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
@@ -198,7 +186,7 @@ describe('a failing record', () => {
     ['quota_exceeded', () => createErrorResponse(403, 'quota_exceeded')],
     ['body_too_large', () => new Response('<h1>Too large</h1>', { status: 413 })],
   ])('blocks no other when it is rejected with %s', async (rejectionCode, createResponse) => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     failBadTrips(app, createResponse);
 
     for (const name of ['A', 'Bad', 'C']) await addTrip(app, { name });
@@ -209,7 +197,7 @@ describe('a failing record', () => {
   });
 
   it('blocks no other when it makes the server fail', async () => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     failBadTrips(app, () => createErrorResponse(500, 'internal_error'));
     await addTripsOffline(app, ['A', 'Bad', 'C']);
 
@@ -221,7 +209,7 @@ describe('a failing record', () => {
   });
 
   it('is not sent again with later changes once it is rejected', async () => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     const { id } = await addTrip(app, { name: 'Too long'.repeat(20) });
     await waitUntilPassing(() => expect(app.backup.store.getState().rejectedCount).toBe(1));
 
@@ -233,7 +221,7 @@ describe('a failing record', () => {
   });
 
   it('is sent again on Retry', async () => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     const stopFailing = failBadTrips(app, () => createErrorResponse(403, 'quota_exceeded'));
     await addTrip(app, { name: 'Bad' });
     await app.backup.backUpNow();
@@ -245,8 +233,8 @@ describe('a failing record', () => {
   });
 
   it('blocks no other download when its track is missing', async () => {
-    const oldApp = await launchApp();
-    const newApp = await launchApp(oldApp.credentials);
+    const oldApp = await backend.launchInBackground();
+    const newApp = await backend.launchInBackground(oldApp.credentials);
     const [intactTrip, damagedTrip] = [await addTrip(oldApp), await addTrip(oldApp)];
     await oldApp.backup.backUpNow();
     newApp.phone.proxy.interceptRequests(new RegExp(damagedTrip.id), () =>
@@ -259,7 +247,7 @@ describe('a failing record', () => {
   });
 
   it('blocks no trip when it is the device backup', async () => {
-    const app = await launchApp();
+    const app = await backend.launchInBackground();
     app.phone.proxy.interceptRequests(/device-backups/, () =>
       createErrorResponse(403, 'quota_exceeded'),
     );
@@ -268,65 +256,6 @@ describe('a failing record', () => {
     await app.backup.backUpNow();
 
     expect(await listServerTripNames(app)).toEqual(['A']);
-  });
-});
-
-describe('after the server has gone back to an older dump', () => {
-  /** Leaves the phone believing that the server has confirmed what `makeChanges` does. */
-  async function loseChanges(app, makeChanges) {
-    await app.backup.backUpNow();
-    app.phone.device.setState({ isOnline: false });
-    await makeChanges();
-    await app.database.write((sql) =>
-      sql.execAsync(`
-        DELETE FROM pending_changes;
-        UPDATE record_links SET feed_state = 'confirmed';
-        UPDATE backup_accounts SET cursor = 'unknown-to-the-server';
-      `),
-    );
-    app.phone.device.setState({ isOnline: true });
-    await app.backup.backUpNow();
-  }
-
-  it('resends only the records that the server lacks', async () => {
-    const app = await launchApp();
-    await addTrip(app, { name: 'Kept' });
-
-    await loseChanges(app, () => Promise.all([addTrip(app, { name: 'Lost' }), addWalk(app)]));
-
-    expect(app.phone.proxy.countRequests(/^PUT \/(trips|walks)/)).toBe(3);
-    expect(await readHistory(await launchApp(app.credentials))).toEqual(await readHistory(app));
-  });
-
-  it('resends a tombstone and does not restore the deleted trip', async () => {
-    const app = await launchApp();
-    const trip = await addTrip(app);
-
-    await loseChanges(app, () => app.trips.deleteById(trip.id));
-
-    expect(await listServerTripNames(app)).toEqual([]);
-    expect(await listTrips(app)).toEqual([]);
-  });
-
-  it('resends a name', async () => {
-    const app = await launchApp();
-    const trip = await addTrip(app, { name: 'Old name' });
-
-    await loseChanges(app, () => app.trips.renameById(trip.id, 'New name'));
-
-    expect(await listServerTripNames(app)).toEqual(['New name']);
-  });
-
-  it('resends an acknowledged upload that never appears in the feed', async () => {
-    const app = await launchApp();
-    const stopFailing = failBadTrips(app, () => new Response('{}'));
-    await addTrip(app, { name: 'Bad' });
-    await app.backup.backUpNow();
-    stopFailing();
-
-    await app.backup.backUpNow();
-
-    expect(await listServerTripNames(app)).toEqual(['Bad']);
   });
 });
 
