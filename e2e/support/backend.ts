@@ -5,6 +5,7 @@ import { collectConsoleProblems } from './fixtures';
 
 /** A test with its own real `backend`. `openPhone` opens the app in a new browser profile. */
 export const test = baseTest.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   async backend({}, runTest) {
     const backend = await startDisposableBackend();
     await runTest(backend);

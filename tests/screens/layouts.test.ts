@@ -51,6 +51,20 @@ it('shows the landscape widgets of the layout after rotation', async () => {
   expect(screen.getByLabelText(/^Maximum: /)).toBeVisible();
 });
 
+it('keeps the trip buttons inside the safe area in landscape', async () => {
+  await renderApp();
+
+  await rotateToLandscape();
+
+  let ancestor = screen.getByRole('button', { name: 'Start' });
+  while (ancestor.type !== 'RNCSafeAreaView') ancestor = ancestor.parent;
+  expect(ancestor.props.edges).toMatchObject({
+    top: 'additive',
+    right: 'additive',
+    bottom: 'additive',
+  });
+});
+
 it('replaces a switched layout with a newly chosen default', async () => {
   await renderApp();
   await pressButton(SWITCHER_NAME);

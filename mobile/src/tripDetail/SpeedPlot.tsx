@@ -20,6 +20,7 @@ import { findNearestIndex, type SpeedSeries } from './speedSeries';
 
 /** A drag selects once it is this far sideways, unless it was twice as far up or down first. */
 const DRAG_THRESHOLD_DP = 5;
+const GESTURE_OPTIONS = { disableReanimated: true, touchAction: 'pan-y' } as const;
 
 interface SpeedPlotProps {
   series: SpeedSeries;
@@ -35,15 +36,15 @@ function useSelectionGesture(onTouch: (event: { x: number }) => void): ComposedG
   const { panConfig, tapConfig } = useMemo(
     (): { panConfig: PanGestureConfig; tapConfig: TapGestureConfig } => ({
       panConfig: {
+        ...GESTURE_OPTIONS,
         testID: 'chart-pan',
-        disableReanimated: true,
         activeOffsetX: [-DRAG_THRESHOLD_DP, DRAG_THRESHOLD_DP],
         failOffsetY: [-2 * DRAG_THRESHOLD_DP, 2 * DRAG_THRESHOLD_DP],
         onActivate: onTouch,
         onUpdate: onTouch,
       },
       tapConfig: {
-        disableReanimated: true,
+        ...GESTURE_OPTIONS,
         maxDistance: 2 * DRAG_THRESHOLD_DP,
         onActivate: onTouch,
       },
@@ -119,7 +120,7 @@ export function SpeedPlot(props: SpeedPlotProps): ReactElement {
   );
   const gesture = useSelectionGesture(handleTouch);
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={gesture}>
       <View style={StyleSheet.absoluteFill}>
         <Svg {...size} aria-hidden>
           <SpeedLines series={series} axis={axis} scales={scales} />

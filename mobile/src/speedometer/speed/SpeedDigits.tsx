@@ -6,7 +6,6 @@ import { formatSpeed } from '../../units/quantityFormat';
 import { DisplayText } from '../DisplayText';
 import type { Size } from '../MeasuredView';
 import {
-  DIGITS_DESCENT_EM,
   DIGITS_LINE_HEIGHT_EM,
   getDigitCount,
   getLeadingZeros,
@@ -36,7 +35,7 @@ export function SpeedDigits({ speedMs, size }: { speedMs: number; size: Size }):
 
   return (
     <View accessible role="group" aria-label={`Speed: ${joinQuantity(speed)}`} style={styles.speed}>
-      <View style={[styles.line, { marginBottom: -plan.integerFontSize * DIGITS_DESCENT_EM }]}>
+      <View style={[styles.line, { marginBottom: -plan.unusedDescent }]}>
         {leadingZeros !== '' && (
           <DisplayText
             aria-hidden

@@ -8,8 +8,8 @@ const RELEASE_RATIO = 0.75;
 
 /** Phones clip glyphs to their line. This is the least that holds figures and a comma on both. */
 export const DIGITS_LINE_HEIGHT_EM = 1.02;
-/** The empty part of that line under the figures, which the next row may use. */
-export const DIGITS_DESCENT_EM = 0.08;
+/** The part of that line under the figures, which only a comma reaches. */
+const DIGITS_DESCENT_EM = 0.08;
 const FRACTION_SIZE_RATIO = 0.32;
 const UNIT_FONT_SIZE = { min: 13, max: 30, heightRatio: 0.12, widthRatio: 0.085 };
 
@@ -42,11 +42,14 @@ interface DigitsPlan {
   fractionFontSize: number;
   unitFontSize: number;
   isUnitBeside: boolean;
+  /** The empty height under the digits, which the next row may use. */
+  unusedDescent: number;
 }
 
 /** Returns the largest digits that fit `size`, with the unit below or beside them. */
 export function planDigits({ integer, fraction, unit }: DigitsContent, size: Size): DigitsPlan {
   const widthEm = estimateWidthEm(integer) + estimateWidthEm(fraction) * FRACTION_SIZE_RATIO;
+  const unusedDescentEm = integer.includes(',') ? 0 : DIGITS_DESCENT_EM;
   const { min, max, heightRatio, widthRatio } = UNIT_FONT_SIZE;
   const unitFontSize = Math.max(
     min,
@@ -55,7 +58,7 @@ export function planDigits({ integer, fraction, unit }: DigitsContent, size: Siz
 
   function fitFontSize(width: number, height: number): number {
     return Math.floor(
-      Math.min(width / widthEm, height / (DIGITS_LINE_HEIGHT_EM - DIGITS_DESCENT_EM)),
+      Math.min(width / widthEm, height / (DIGITS_LINE_HEIGHT_EM - unusedDescentEm)),
     );
   }
 
@@ -68,5 +71,6 @@ export function planDigits({ integer, fraction, unit }: DigitsContent, size: Siz
     fractionFontSize: integerFontSize * FRACTION_SIZE_RATIO,
     unitFontSize,
     isUnitBeside: besideFontSize > belowFontSize,
+    unusedDescent: integerFontSize * unusedDescentEm,
   };
 }
