@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 import { createCredentials } from '@waymeter/dev/node/disposableBackend';
-import { openTab, pressButton, recordShortTrip } from './support/app';
+import { openTab, pressButton, recordShortTrip, setDevice } from './support/app';
 import { test } from './support/backend';
+import { checkScreen, SCREEN_VARIANTS } from './support/screenCheck';
 
 async function enterCredentials(page, { email, password }) {
   await pressButton(page, 'Settings');
@@ -11,6 +12,12 @@ async function enterCredentials(page, { email, password }) {
   await page.keyboard.press('Enter');
   await expect(page.getByLabel('Password', { exact: true })).toBeFocused();
   await page.keyboard.type(password);
+}
+
+async function confirmEmail(page, backend, email) {
+  const code = await backend.readMailedCode(email, 'verify_email');
+  await page.getByLabel('Code', { exact: true }).fill(code);
+  await pressButton(page, 'Confirm');
 }
 
 async function returnToTabs(page) {
@@ -34,9 +41,7 @@ test('two phones share a trip, its name, its deletion and the odometer', async (
     await enterCredentials(vehiclePhone, credentials);
     await vehiclePhone.getByRole('radio', { name: 'New account' }).click();
     await pressButton(vehiclePhone, 'Create account');
-    const code = await backend.readMailedCode(credentials.email, 'verify_email');
-    await vehiclePhone.getByLabel('Code', { exact: true }).fill(code);
-    await pressButton(vehiclePhone, 'Confirm');
+    await confirmEmail(vehiclePhone, backend, credentials.email);
     await returnToTabs(vehiclePhone);
   });
 
@@ -82,3 +87,44 @@ test('two phones share a trip, its name, its deletion and the odometer', async (
     await expect(mainPhone.getByRole('button', odometerRow)).toHaveText(expectedText);
   });
 });
+
+for (const [variantName, options] of SCREEN_VARIANTS) {
+  test.describe(variantName, () => {
+    test.use(options);
+
+    test('the backup screens are usable', async ({ backend, openPhone }) => {
+      const { email, password } = createCredentials();
+      const page = await openPhone();
+      await pressButton(page, 'Settings');
+      await pressButton(page, /^Backup/);
+      await checkScreen(page, 'Server address');
+      await pressButton(page, 'Continue');
+      await checkScreen(page, 'I have an account');
+      await pressButton(page, 'Forgot password?');
+      await checkScreen(page, 'Send code');
+      await pressButton(page, 'Back');
+
+      await page.getByRole('radio', { name: 'New account' }).click();
+      await page.getByLabel('Email').fill(email);
+      await page.getByLabel('Password', { exact: true }).fill(password);
+      await pressButton(page, 'Create account');
+      await checkScreen(page, /^Code$/);
+      await confirmEmail(page, backend, email);
+      await checkScreen(page, 'Last backup');
+
+      for (const [rowName, expectedText] of [
+        [/^Restore settings/, 'nothing to restore'],
+        [/^Devices/, 'This phone'],
+        ['Change password', 'Current password'],
+        ['Delete account', 'Type DELETE'],
+      ]) {
+        await pressButton(page, rowName);
+        await checkScreen(page, expectedText);
+        await pressButton(page, 'Back');
+      }
+      await setDevice(page, { isOnline: false });
+      await pressButton(page, 'Back up now');
+      await checkScreen(page, 'You are offline');
+    });
+  });
+}

@@ -42,7 +42,7 @@ test('a reload during a trip saves it and says so', async ({ page }) => {
 test('the simulator panel sets the speed', async ({ page }) => {
   await openApp(page);
 
-  await pressButton(page, 'Open simulator');
+  await pressButton(page, 'Sim');
   await page.getByLabel('Speed (km/h)').fill('87,42');
   await pressButton(page, 'Close simulator');
 

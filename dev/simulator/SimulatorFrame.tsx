@@ -23,7 +23,6 @@ function SimulatorOverlay({ simulator }: { simulator: Simulator }): ReactElement
     <Pressable
       testID="simulator-tab"
       role="button"
-      aria-label="Open simulator"
       onPress={() => setIsOpen(true)}
       style={[styles.tab, { top }]}
     >

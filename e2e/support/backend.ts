@@ -15,7 +15,8 @@ export const test = baseTest.extend({
   async openPhone({ browser, backend }, runTest) {
     const phones = [];
     await runTest(async (storedValues) => {
-      const page = await browser.newPage();
+      const context = await browser.newContext();
+      const page = await context.newPage();
       phones.push({ page, problems: collectConsoleProblems(page) });
       await openApp(page, '/', storedValues);
       await page.evaluate((origin) => {
@@ -23,7 +24,7 @@ export const test = baseTest.extend({
       }, backend.origin);
       return page;
     });
-    await Promise.all(phones.map(({ page }) => page.close()));
+    await Promise.all(phones.map(({ page }) => page.context().close()));
     expect(phones.flatMap(({ problems }) => problems)).toEqual([]);
   },
 });

@@ -3,6 +3,7 @@ import { Pressable } from 'react-native-gesture-handler';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Animated, { type SharedValue } from 'react-native-reanimated';
 import { Icon } from '../components/Icon';
 import { ThemedText } from '../components/ThemedText';
 import { createStylesHook } from '../theme/createStylesHook';
@@ -34,19 +35,22 @@ export function SwipeToDeleteRow({
     onDelete();
   }
 
-  function renderDeleteButton(): ReactElement {
+  // Transparent while the row covers it, so that a screen reader skips it.
+  function renderDeleteButton(swipeProgress: SharedValue<number>): ReactElement {
     return (
-      <Pressable
-        role="button"
-        aria-label={`Delete ${title}`}
-        onPress={handleDelete}
-        style={({ pressed }) => [styles.deleteButton, pressed && styles.pressedButton]}
-      >
-        <Icon name="trash-outline" size={20} color="onDanger" />
-        <ThemedText variant="label" color="onDanger">
-          Delete
-        </ThemedText>
-      </Pressable>
+      <Animated.View style={{ opacity: swipeProgress }}>
+        <Pressable
+          role="button"
+          aria-label={`Delete ${title}`}
+          onPress={handleDelete}
+          style={({ pressed }) => [styles.deleteButton, pressed && styles.pressedButton]}
+        >
+          <Icon name="trash-outline" size={20} color="onDanger" />
+          <ThemedText variant="label" color="onDanger">
+            Delete
+          </ThemedText>
+        </Pressable>
+      </Animated.View>
     );
   }
 
@@ -75,6 +79,7 @@ const useStyles = createStylesHook((colors) => ({
   row: { paddingHorizontal: SPACING.lg, backgroundColor: colors.page },
   pressedRow: { backgroundColor: colors.header },
   deleteButton: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xl,
