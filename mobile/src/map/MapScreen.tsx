@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
 import { Notice } from '../components/Notice';
-import { StatGrid } from '../components/StatGrid';
 import { Metric } from '../metrics/Metric';
 import { TabPage } from '../navigation/TabPage';
 import { LocationGate } from '../permissions/LocationGate';
@@ -42,11 +41,13 @@ export function MapScreen(): ReactElement {
       <LocationGate>
         <LiveMap />
         <View style={styles.stats}>
-          <StatGrid columnCount={3}>
+          <View style={styles.speedColumn}>
             <Metric id="speed" />
+          </View>
+          <View style={styles.distanceColumn}>
             <Metric id="distance" />
-            <Metric id="stopwatch" />
-          </StatGrid>
+          </View>
+          <Metric id="stopwatch" />
         </View>
       </LocationGate>
     </TabPage>
@@ -55,9 +56,15 @@ export function MapScreen(): ReactElement {
 
 const useStyles = createStylesHook((colors) => ({
   stats: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderTopWidth: 1,
     borderColor: colors.divider,
   },
+  // Equal columns would wrap, and resize the map, at 100 km/h on a narrow phone.
+  speedColumn: { minWidth: '38%' },
+  distanceColumn: { minWidth: '32%' },
 }));

@@ -4,7 +4,6 @@ import type { Quantity } from '../units/numberFormat';
 import {
   formatAccuracy,
   formatDistance,
-  formatLongDistance,
   formatShortDistance,
   formatSpeed,
 } from '../units/quantityFormat';
@@ -52,7 +51,7 @@ export const METRICS = {
     formatDistance,
     ({ trip }) => trip?.gapDistanceM ?? 0,
   ),
-  odometer: defineMetric('Odometer', formatLongDistance, ({ odometerM }) => odometerM),
+  odometer: defineMetric('Odometer', formatDistance, ({ odometerM }) => odometerM),
   stopwatch: defineUnitlessMetric('Time', formatDuration, ({ stopwatchS }) => stopwatchS),
   movingTime: defineUnitlessMetric('Moving time', formatDuration, ({ trip }) => trip?.movingS ?? 0),
   idleTime: defineUnitlessMetric('Idle time', formatDuration, ({ trip }) => trip?.idleS ?? 0),
