@@ -26,6 +26,16 @@ test('the accessibility check reports a button without a label', async ({ page }
   expect(await findAccessibilityProblems(page)).toMatchObject([{ ruleId: 'button-name' }]);
 });
 
+test('a tap just above a switch toggles it', async ({ page }) => {
+  await openApp(page, '/settings');
+  const vibrationSwitch = page.getByRole('switch', { name: 'Vibration' });
+  const { x, y, width, height } = await vibrationSwitch.boundingBox();
+
+  await page.mouse.click(x + width / 2, y + height / 2 - 22);
+
+  await expect(vibrationSwitch).not.toBeChecked();
+});
+
 for (const [variantName, options] of SCREEN_VARIANTS) {
   test.describe(variantName, () => {
     test.use(options);

@@ -75,7 +75,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission:
           'Waymeter uses your location to show your speed and to record the distance and route of your trips.',
         locationAlwaysAndWhenInUsePermission:
-          'Waymeter can keep recording a trip after the app is closed. It uses your location in the background only during a trip.',
+          'Waymeter keeps recording a trip while it is not on screen. It uses your location in the background only during a trip.',
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,
         // false would delete the Info.plist key that the pedometer needs.

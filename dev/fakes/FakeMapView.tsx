@@ -58,7 +58,7 @@ export function createFakeMapView(device: DeviceStore): MapView {
     const areTilesFailing = useStore(device, (state) => state.areTilesFailing);
 
     useEffect(() => {
-      if (areTilesFailing) onTilesFailed('loadError');
+      if (areTilesFailing) onTilesFailed();
       else onTilesLoaded();
     }, [areTilesFailing, onTilesFailed, onTilesLoaded]);
 

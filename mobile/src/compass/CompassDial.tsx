@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
-import type { AreaSize } from '../components/ReadoutLayout';
 import { ThemedText } from '../components/ThemedText';
 import { createStylesHook } from '../theme/createStylesHook';
 import { SPACING } from '../theme/tokens';
 import { formatDegrees, formatHeading, getCompassPoint } from '../units/angleFormat';
+import type { Size } from '../units/size';
 import { CompassRose } from './CompassRose';
 import { useDialAngle } from './useDialAngle';
 
@@ -15,7 +15,7 @@ const SURROUND_HEIGHT = 56;
 
 interface CompassDialProps {
   headingDeg: number | null;
-  area: AreaSize;
+  area: Size;
 }
 
 /** Without a heading the face is blank, because a rose would appear to point north. */

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook } from '../theme/createStylesHook';
 import { RADIUS, SPACING } from '../theme/tokens';
 import { ThemedText } from './ThemedText';
@@ -13,6 +14,7 @@ interface DialogProps extends PropsWithChildren {
 /** A modal card that is open while it is mounted. */
 export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       transparent
@@ -24,7 +26,7 @@ export function Dialog({ title, onDismiss, children }: DialogProps): ReactElemen
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <View style={styles.card}>
+          <View style={[styles.card, { marginTop: top, marginBottom: bottom }]}>
             <ThemedText variant="heading" role="heading">
               {title}
             </ThemedText>

@@ -1,22 +1,19 @@
-import { useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
 import { createStylesHook } from '../theme/createStylesHook';
 import { SIZE, SPACING } from '../theme/tokens';
 import { useWindowLayout } from '../theme/useWindowLayout';
+import type { Size } from '../units/size';
+import { useLayoutSize } from './useLayoutSize';
 
 /** A readout is illegible in less room, so the page scrolls instead of shrinking it further. */
 const MIN_READOUT_SIZE = 176;
 const SIDE_PANEL_WIDTH = '42%';
 
-export interface AreaSize {
-  width: number;
-  height: number;
-}
-
 interface ReadoutLayoutProps extends PropsWithChildren {
   notices: ReactNode;
   /** Draws the main value so that it fits `area`. */
-  renderReadout(area: AreaSize): ReactNode;
+  renderReadout(area: Size): ReactNode;
   /** Buttons that stay in view when the rest scrolls. */
   actions?: ReactNode;
 }
@@ -30,13 +27,9 @@ export function ReadoutLayout({
 }: ReadoutLayoutProps): ReactElement {
   const styles = useStyles();
   const { isLandscape } = useWindowLayout();
-  const [area, setArea] = useState({ width: MIN_READOUT_SIZE, height: MIN_READOUT_SIZE });
+  const [measuredArea, handleLayout] = useLayoutSize();
+  const area = measuredArea ?? { width: MIN_READOUT_SIZE, height: MIN_READOUT_SIZE };
   const details = <View style={[styles.column, styles.details]}>{children}</View>;
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    // A hidden tab can measure 0 by 0.
-    if (layout.height > 0) setArea(layout);
-  }
 
   return (
     <View style={[styles.fill, isLandscape && styles.row]}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../theme/createStylesHook';
-import { RADIUS, SPACING } from '../theme/tokens';
+import { LARGE_FONT_SCALE, RADIUS, SPACING } from '../theme/tokens';
 import { useWindowLayout } from '../theme/useWindowLayout';
 import { ThemedText } from './ThemedText';
 import { TouchTarget } from './TouchTarget';
@@ -43,6 +43,7 @@ export function SegmentedPicker<Value>({
           <ThemedText
             variant="label"
             color={option.value === value ? 'accent' : 'text'}
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
             style={styles.label}
           >
             {option.label}

@@ -12,7 +12,7 @@ export function RecordSummary({ text }: { text: RowText }): ReactElement {
     <View style={styles.summary}>
       <View style={styles.fill}>
         <View style={styles.line}>
-          <ThemedText variant="subheading" numberOfLines={1} style={styles.fill}>
+          <ThemedText variant="subheading" numberOfLines={2} style={styles.fill}>
             {text.title}
           </ThemedText>
           <ThemedText variant="subheading">{text.distance}</ThemedText>

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice } from '../components/Notice';
+import { useLayoutSize } from '../components/useLayoutSize';
 import type { MapContentProps, MapLine, MapMarker } from '../platform/mapView';
 import { useAppHost } from '../runtime/AppHostContext';
 import { SPACING } from '../theme/tokens';
@@ -10,19 +11,11 @@ import { GridMap } from './GridMap';
 import { MapButton } from './MapButton';
 import { MarkerDot } from './MarkerDot';
 import { FOLLOWING, useCamera, WHOLE_ROUTE } from './useCamera';
-import { useLayoutSize } from './useLayoutSize';
-import { useTiles, type TileProblem } from './useTiles';
+import { useTiles } from './useTiles';
 
 /** The map's height before it grows or shrinks to fit. A banner adds to it. */
 export const BASE_MAP_HEIGHT = 150;
 const ROUTE_WIDTH = 4;
-
-/** A phone can report a connection that carries no data, so a load error counts as offline. */
-const PROBLEM_MESSAGES: Record<TileProblem, string> = {
-  offline: 'Map tiles unavailable offline',
-  loadError: 'Map tiles unavailable offline',
-  missingKey: 'This version of Waymeter has no map tiles',
-};
 
 interface RouteMapProps extends PropsWithChildren {
   lines: MapLine[];
@@ -67,7 +60,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
 
   return (
     <View style={styles.fill}>
-      {tiles.problem && <Notice tone="warning" message={PROBLEM_MESSAGES[tiles.problem]} />}
+      {!tiles.areAvailable && <Notice tone="warning" message="Map tiles unavailable offline" />}
       <View
         role="group"
         aria-label="Route map"
@@ -87,7 +80,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
         {content && tiles.isGridShown && <GridMap {...content} />}
         <View style={styles.buttons}>
           {children}
-          {!tiles.problem && (
+          {tiles.areAvailable && (
             <MapButton
               icon={tiles.isGridShown ? 'map-outline' : 'grid-outline'}
               label={tiles.isGridShown ? 'Show map tiles' : 'Show grid'}

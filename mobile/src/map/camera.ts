@@ -1,5 +1,6 @@
-import type { MapCamera, Size } from '../platform/mapView';
+import type { MapCamera } from '../platform/mapView';
 import { computeDistanceM, type Coordinate } from '../tracking/geodesy';
+import type { Size } from '../units/size';
 import { unwrapLongitude, wrapLongitude } from './longitude';
 
 /** A position in dp from the map's top left corner. */

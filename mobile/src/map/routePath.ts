@@ -1,4 +1,5 @@
-import type { MapCamera, MapLine, Size } from '../platform/mapView';
+import type { MapCamera, MapLine } from '../platform/mapView';
+import type { Size } from '../units/size';
 import { createProjection, type ScreenPoint } from './camera';
 
 /** Wider than the route, so that the end of a clipped edge is not visible. */

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
-import type { MapCamera, MapLine, Size } from '../platform/mapView';
+import type { MapCamera, MapLine } from '../platform/mapView';
 import type { Coordinate } from '../tracking/geodesy';
+import type { Size } from '../units/size';
 import { createCamera, createStreetCamera, fitCamera } from './camera';
 
 type CameraMode =

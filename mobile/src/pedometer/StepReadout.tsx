@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
-import type { AreaSize } from '../components/ReadoutLayout';
 import { ThemedText } from '../components/ThemedText';
 import { formatNumber } from '../units/numberFormat';
+import type { Size } from '../units/size';
 import { useWalkState } from './useWalkState';
 
 /** The width of a semibold tabular digit in either system font is below this, in em. */
@@ -11,7 +11,7 @@ const CHARACTER_WIDTH_EM = 0.66;
 /** Room for `9,999`, so that the digits keep their size during most walks. */
 const MIN_CHARACTER_COUNT = 5;
 
-export function StepReadout({ area }: { area: AreaSize }): ReactElement {
+export function StepReadout({ area }: { area: Size }): ReactElement {
   const stepCount = useWalkState((state) => state.walk?.steps ?? 0);
   const text = formatNumber(stepCount);
   const widthEm = Math.max(text.length, MIN_CHARACTER_COUNT) * CHARACTER_WIDTH_EM;

@@ -1,11 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import type { Coordinate } from '../tracking/geodesy';
-
-/** In dp. */
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../units/size';
 
 /** A view of the Web Mercator projection with north up. */
 export interface MapCamera {
@@ -24,8 +19,6 @@ export interface MapMarker {
   kind: 'start' | 'end' | 'position' | 'selection';
   coordinate: Coordinate;
 }
-
-export type TileFailure = 'loadError' | 'missingKey';
 
 /** What the map with tiles and the grid both draw. */
 export interface MapContentProps {
@@ -46,7 +39,7 @@ export interface MapViewProps extends MapContentProps {
   /** True while `camera` is the result of `onUserMove`, which the map must not apply again. */
   isUserCamera: boolean;
   onTilesLoaded(): void;
-  onTilesFailed(failure: TileFailure): void;
+  onTilesFailed(): void;
 }
 
 /** A map with tiles that fills its parent. */

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
 import { ThemedText } from '../components/ThemedText';
-import { useLayoutSize } from '../map/useLayoutSize';
+import { useLayoutSize } from '../components/useLayoutSize';
 import { useSettings } from '../settings/useSettings';
 import { SPACING, TYPOGRAPHY } from '../theme/tokens';
 import { formatNumber } from '../units/numberFormat';

@@ -11,10 +11,10 @@ import {
   type TapGestureConfig,
 } from 'react-native-gesture-handler';
 import { Circle, G, Line, Path, Svg } from 'react-native-svg';
-import type { Size } from '../platform/mapView';
 import { useColors } from '../theme/useColors';
 import { isEstimatedPoint, type TrackPoint } from '../tracking/trackPoint';
 import { getKnownSpeedMs } from '../trips/storedPoints';
+import type { Size } from '../units/size';
 import { createChartScales, type ChartScales, type SpeedAxis } from './chartScales';
 import { findNearestIndex, type SpeedSeries } from './speedSeries';
 

@@ -1,6 +1,6 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import type { Size } from '../platform/mapView';
 import { isEstimatedPoint } from '../tracking/trackPoint';
+import type { Size } from '../units/size';
 import { convertFromSi, convertToSi, type DisplayUnit } from '../units/units';
 import { getTimeRange, type SpeedSeries } from './speedSeries';
 

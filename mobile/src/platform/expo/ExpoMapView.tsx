@@ -151,7 +151,7 @@ export function ExpoMapView(props: MapViewProps): ReactElement | null {
   const isKeyMissing = IS_GOOGLE_MAP && Constants.expoConfig?.extra?.hasGoogleMapsKey !== true;
 
   useEffect(() => {
-    if (isKeyMissing) onTilesFailed('missingKey');
+    if (isKeyMissing) onTilesFailed();
   }, [isKeyMissing, onTilesFailed]);
 
   return isKeyMissing ? null : <NativeMap {...props} />;

@@ -1,4 +1,4 @@
-import type { Size } from '../MeasuredView';
+import type { Size } from '../../units/size';
 
 /** The dial is drawn in a box of these units. The origin is the centre of its circle. */
 export const DIAL_SIZE: Size = { width: 100, height: 80 };

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createStylesHook } from '../../theme/createStylesHook';
+import type { Size } from '../../units/size';
 import { LIMIT_BAR_THICKNESS } from '../controls/LimitSwitches';
 import { MAX_DISPLAY_FONT_SCALE } from '../DisplayText';
-import type { Size } from '../MeasuredView';
 import { planStats, STATS_PADDING, type StatsPlan } from '../stats/statsPlan';
 import type { Layout } from './layouts';
 

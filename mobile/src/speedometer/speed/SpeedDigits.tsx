@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSettings } from '../../settings/useSettings';
 import { joinQuantity } from '../../units/numberFormat';
 import { formatSpeed } from '../../units/quantityFormat';
+import type { Size } from '../../units/size';
 import { DisplayText } from '../DisplayText';
-import type { Size } from '../MeasuredView';
 import {
   DIGITS_LINE_HEIGHT_EM,
   getDigitCount,

@@ -7,9 +7,9 @@ import { useIsScreenVisible } from '../../runtime/useVisibleStore';
 import type { Colors } from '../../theme/colors';
 import { createStylesHook } from '../../theme/createStylesHook';
 import { ColorOverrideContext, useColors } from '../../theme/useColors';
+import type { Size } from '../../units/size';
 import { CAUTION_COLORS } from '../cautionColors';
 import { DisplayText } from '../DisplayText';
-import type { Size } from '../MeasuredView';
 import { estimateWidthEm } from '../textMetrics';
 
 const PILL_HEIGHT_EM = 1.75;

@@ -1,5 +1,5 @@
 import { formatNumber } from '../../units/numberFormat';
-import type { Size } from '../MeasuredView';
+import type { Size } from '../../units/size';
 import { estimateWidthEm, LINE_HEIGHT_EM } from '../textMetrics';
 
 export const MIN_DIGIT_COUNT = 2;

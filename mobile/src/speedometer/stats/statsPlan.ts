@@ -1,6 +1,6 @@
 import { SIZE, SPACING, TYPOGRAPHY } from '../../theme/tokens';
+import type { Size } from '../../units/size';
 import { getStatIds, type Layout } from '../layouts/layouts';
-import type { Size } from '../MeasuredView';
 import { getStatWidth, type StatId } from './statWidths';
 
 export const STATS_PADDING = { horizontal: SPACING.lg, vertical: 2 };

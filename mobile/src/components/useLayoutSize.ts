@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import type { Size } from '../platform/mapView';
+import type { Size } from '../units/size';
 
 /** Returns a view's last non-empty size, null before that, and the view's `onLayout` handler. */
 export function useLayoutSize(): [Size | null, (event: LayoutChangeEvent) => void] {

@@ -1,0 +1,5 @@
+/** In dp. */
+export interface Size {
+  width: number;
+  height: number;
+}
