@@ -1,11 +1,13 @@
 import { createApp } from '@waymeter/mobile/src/createApp';
 import { registerRootComponent } from 'expo';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { createDeviceStore } from './fakes/deviceState';
 import { createFakeMapView } from './fakes/FakeMapView';
 import { createFakeServices } from './fakes/fakeServices';
 import { createHostServices } from './hostServices';
+import { downloadSavedFiles } from './simulator/browserDownloads';
 import { startSimulator } from './simulator/simulator';
 import { SimulatorFrame } from './simulator/SimulatorFrame';
 
@@ -16,6 +18,8 @@ const device = createDeviceStore({ locationAccess: 'undetermined', motionAccess:
 const services = createFakeServices(device, createHostServices());
 const simulator = startSimulator(device, services);
 const App = createApp({ ...services, logError: console.warn }, createFakeMapView(device));
+
+if (Platform.OS === 'web') downloadSavedFiles(device);
 
 // Browser tests, and developers in the console, drive the simulator through this global.
 Object.assign(globalThis, { simulator });

@@ -80,3 +80,11 @@ test('the whole route returns after the map has been dragged', async ({ page }) 
 
   await expect.poll(() => getPosition(marker)).toEqual(initialPosition);
 });
+
+test('the preview downloads an exported file', async ({ page }) => {
+  const download = page.waitForEvent('download');
+
+  await pressButton(page, 'Save as GPX');
+
+  expect((await download).suggestedFilename()).toMatch(/ trip\.gpx$/);
+});

@@ -11,6 +11,8 @@ describe('parseTrace', () => {
   it.each([
     ['clean input', `${HEADER}\n${ROW}\n`],
     ['a byte order mark and CRLF', `\ufeff${HEADER}\r\n${ROW}\r\n`],
+    ['mixed line ends', `My trip\r\n\r\n${HEADER}\n${ROW}`],
+    ['an exponent', `${HEADER}\n${ROW.replace(',90', ',9E+01')}`],
     ['a title and empty rows', `My trip\n\n${HEADER}\n,,,,,,\n${ROW}\n\n`],
     ['capitals and spaces', `${HEADER.toUpperCase()}\n${ROW}`.replaceAll(',', ' , ')],
     [
@@ -33,6 +35,7 @@ describe('parseTrace', () => {
 
   it.each([
     ['t,lat\n1,2', 'row 1: the header lacks lon'],
+    [`${HEADER}\n${ROW.replace('1798800000000', '1.7988E+12')}`, 'row 2: t is "1.7988E+12"'],
     [HEADER, 'row 2: expected at least one fix'],
     [`${HEADER}\n${ROW}\n1798800001000,48.1`, 'row 3: expected 7 cells, found 2'],
     [`${HEADER}\n${ROW.replace('48.1', '98.1')}`, 'row 2: lat is 98.1, expected degrees'],

@@ -24,6 +24,13 @@ function isBlank(cells: string[]): boolean {
   return cells.every((cell) => cell.trim() === '');
 }
 
+/** Also reads an exponent, as in `1e-05`. */
+function parseMeasurement(text: string): number | null {
+  const [mantissaText = '', exponent = '0'] = text.split(/e(?=[-+]?\d{1,2}$)/i);
+  const mantissa = parseDecimal(mantissaText);
+  return mantissa === null ? null : mantissa * 10 ** Number(exponent);
+}
+
 function parseRow(cells: string[], header: string[], rowIndex: number): Fix {
   if (cells.length < header.findLastIndex(Boolean) + 1 || !isBlank(cells.slice(header.length))) {
     throw new TraceError(rowIndex, `expected ${header.length} cells, found ${cells.length}`);
@@ -32,7 +39,8 @@ function parseRow(cells: string[], header: string[], rowIndex: number): Fix {
   function readOptional(column: Column): number | null {
     const text = cells[header.indexOf(normalizeName(column))]?.trim();
     if (!text) return null;
-    const value = parseDecimal(text);
+    // A spreadsheet that writes `t` with an exponent has dropped its last digits.
+    const value = column === 't' ? parseDecimal(text) : parseMeasurement(text);
     if (value === null) {
       throw new TraceError(rowIndex, `${column} is "${text}", expected a plain decimal number`);
     }
@@ -61,7 +69,7 @@ function parseRow(cells: string[], header: string[], rowIndex: number): Fix {
 
 /** Reads fixes in file order. Columns can be in any order, and unknown columns are ignored. */
 export function parseTrace(csv: string): [Fix, ...Fix[]] {
-  const { data: rows, errors } = Papa.parse<string[]>(csv.trimEnd());
+  const { data: rows, errors } = Papa.parse<string[]>(csv.replaceAll('\r\n', '\n').trimEnd());
   const quoteError = errors.find((error) => error.type === 'Quotes');
   if (quoteError) throw new TraceError(quoteError.row ?? 0, quoteError.message);
 
