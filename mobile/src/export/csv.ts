@@ -1,4 +1,3 @@
-import Papa from 'papaparse';
 import type { Fix } from '../tracking/fix';
 import type { TrackPoint } from '../tracking/trackPoint';
 import { formatPointFields } from './pointFields';
@@ -13,6 +12,12 @@ export const CSV_COLUMNS: (keyof Fix)[] = [
   'headingDeg',
 ];
 
+/** Every cell is a plain decimal or empty, so none needs quoting. */
+function buildRow(point: TrackPoint): string {
+  const fields = formatPointFields(point);
+  return CSV_COLUMNS.map((column) => fields[column]).join(',');
+}
+
 export function buildCsv(points: TrackPoint[]): string {
-  return Papa.unparse({ fields: CSV_COLUMNS, data: points.map(formatPointFields) });
+  return [CSV_COLUMNS.join(','), ...points.map(buildRow)].join('\r\n');
 }

@@ -7,24 +7,29 @@ import { formatPointFields } from './pointFields';
 /** Control characters, lone surrogates and noncharacters, which XML 1.0 cannot even escape. */
 const NON_XML_CHARACTERS = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
-/** The builder omits an element whose value is undefined. */
-function createPointElement(point: TrackPoint): object {
+function buildOptionalElement(tagName: string, value: string | undefined): string {
+  return value === undefined ? '' : `<${tagName}>${value}</${tagName}>`;
+}
+
+/** A point holds no text to escape, and the builder would take several times as long. */
+function buildPointElement(point: TrackPoint): string {
   const { lat, lon, altM, speedMs, headingDeg } = formatPointFields(point);
-  return {
-    '@_lat': lat,
-    '@_lon': lon,
-    ele: altM,
-    time: new Date(point.t).toISOString(),
-    extensions: {
-      'gpxtpx:TrackPointExtension': { 'gpxtpx:speed': speedMs, 'gpxtpx:course': headingDeg },
-    },
-  };
+  return [
+    `<trkpt lat="${lat}" lon="${lon}">`,
+    buildOptionalElement('ele', altM),
+    `<time>${new Date(point.t).toISOString()}</time>`,
+    '<extensions><gpxtpx:TrackPointExtension>',
+    buildOptionalElement('gpxtpx:speed', speedMs),
+    buildOptionalElement('gpxtpx:course', headingDeg),
+    '</gpxtpx:TrackPointExtension></extensions></trkpt>',
+  ].join('');
 }
 
 export function buildGpx(points: TrackPoint[], trip: Pick<Trip, 'name' | 'startedAt'>): string {
   const name = trip.name.replace(NON_XML_CHARACTERS, '');
   const segments = splitIntoSegments(points);
-  return new XmlBuilder({ ignoreAttributes: false }).build({
+  // The content of a stop node is written as it is.
+  return new XmlBuilder({ ignoreAttributes: false, stopNodes: ['gpx.trk.trkseg'] }).build({
     '?xml': { '@_version': '1.0', '@_encoding': 'UTF-8' },
     gpx: {
       '@_version': '1.1',
@@ -34,7 +39,7 @@ export function buildGpx(points: TrackPoint[], trip: Pick<Trip, 'name' | 'starte
       metadata: { name, time: trip.startedAt },
       trk: {
         name,
-        trkseg: segments.map((segment) => ({ trkpt: segment.map(createPointElement) })),
+        trkseg: segments.map((segment) => segment.map(buildPointElement).join('\n')),
       },
     },
   });
