@@ -23,6 +23,14 @@ describe('maximum speed', () => {
     expect(trackFixes(fixes).maxSpeedMs).toBe(15);
   });
 
+  it('keeps the top of a gradual rise and fall', () => {
+    const fixes = buildTrace({
+      durationS: 20,
+      speedMs: (elapsedS) => 30 - Math.abs(elapsedS - 10),
+    });
+    expect(trackFixes(fixes).maxSpeedMs).toBe(30);
+  });
+
   it.each([null, -1, 0])('is derived when the device reports %p', (speedMs) => {
     const fixes = buildTrace({ durationS: 60, speedMs: 14, reported: { speedMs } });
     expect(trackFixes(fixes).maxSpeedMs).toBeCloseTo(14);

@@ -11,6 +11,9 @@ export interface MaxSpeedState {
 /** About gravity, the grip limit of tyres. A faster change of speed is a fault. */
 const MAX_SPEED_CHANGE_MS2 = 10;
 
+/** A speed within this ratio of the next highest is the top of a real peak, not a spike. */
+const MAX_PEAK_RATIO = 1.05;
+
 export function createMaxSpeedState(maxSpeedMs: number): MaxSpeedState {
   return { maxSpeedMs, recentSamples: [] };
 }
@@ -24,8 +27,9 @@ function computeConfirmedSpeedMs(first: Sample, second: Sample, third: Sample): 
   ];
   const [lowestMs, medianMs, highestMs] = speedsMs.sort((left, right) => left - right);
   const isPlausible = highestMs - lowestMs <= MAX_SPEED_CHANGE_MS2 * computeIntervalS(first, third);
+  const peakMs = highestMs <= medianMs * MAX_PEAK_RATIO ? highestMs : medianMs;
   // One wrong reading raises one reported speed, but one wrong position raises two derived speeds.
-  const speedMs = second.isSpeedDerived ? lowestMs : medianMs;
+  const speedMs = second.isSpeedDerived ? lowestMs : peakMs;
   return isPlausible && third.isMovementConfirmed && speedMs >= IDLE_SPEED_MS ? speedMs : 0;
 }
 
