@@ -3,7 +3,10 @@ import { DatabaseSync, type StatementSync } from 'node:sqlite';
 
 /** Opens real SQLite with the phone's defaults, behind the interface of expo-sqlite. */
 export function openNodeSqlite(path: string): SqlConnection {
-  const database = new DatabaseSync(path, { enableForeignKeyConstraints: false });
+  const database = new DatabaseSync(path, {
+    enableForeignKeyConstraints: false,
+    returnArrays: true,
+  });
   const statements = new Map<string, StatementSync>();
 
   function getStatement(sql: string): StatementSync {
@@ -12,21 +15,28 @@ export function openNodeSqlite(path: string): SqlConnection {
     return statement;
   }
 
-  // node:sqlite's rows have no prototype, so they are copied into plain objects.
+  /** Builds plain objects from arrays of values, as expo-sqlite does. */
+  async function selectRows<Row>(sql: string, params: SqlValue[]): Promise<Row[]> {
+    const statement = getStatement(sql);
+    const names = statement.columns().map((column) => column.name);
+    return statement.all(...params).map((values) => {
+      const row: Record<string, unknown> = {};
+      for (let index = 0; index < names.length; index += 1) {
+        row[names[index] as string] = values[index];
+      }
+      return row as Row;
+    });
+  }
+
   return {
     execAsync: async (sql) => database.exec(sql),
     async runAsync(sql, params) {
       const { lastInsertRowid, changes } = getStatement(sql).run(...params);
       return { lastInsertRowId: Number(lastInsertRowid), changes: Number(changes) };
     },
-    async getAllAsync<Row>(sql: string, params: SqlValue[]) {
-      const rows = getStatement(sql).all(...params);
-      return rows.map((row) => ({ ...row }) as Row);
-    },
-    async getFirstAsync<Row>(sql: string, params: SqlValue[]) {
-      const row = getStatement(sql).get(...params);
-      return row ? ({ ...row } as Row) : null;
-    },
+    getAllAsync: selectRows,
+    getFirstAsync: async <Row>(sql: string, params: SqlValue[]) =>
+      (await selectRows<Row>(sql, params))[0] ?? null,
     isInTransactionAsync: async () => database.isTransaction,
   };
 }

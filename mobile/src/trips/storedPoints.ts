@@ -3,11 +3,12 @@ import { isEstimatedPoint, type TrackPoint } from '../tracking/trackPoint';
 /** Groups consecutive points that have the same `segmentIndex`. */
 export function splitIntoSegments(points: TrackPoint[]): TrackPoint[][] {
   const segments: TrackPoint[][] = [];
-  for (const point of points) {
-    const segment = segments.at(-1);
-    if (segment?.[0]?.segmentIndex === point.segmentIndex) segment.push(point);
-    else segments.push([point]);
-  }
+  let startIndex = 0;
+  points.forEach((point, index) => {
+    if (point.segmentIndex === points[index + 1]?.segmentIndex) return;
+    segments.push(points.slice(startIndex, index + 1));
+    startIndex = index + 1;
+  });
   return segments;
 }
 
