@@ -41,3 +41,9 @@ it('keeps recording through a render error and its Retry', async () => {
 
   expect(screen.getByLabelText(/istance: 100 m$/)).toBeVisible();
 });
+
+it('opens the Speedometer for an unknown link', async () => {
+  const app = await renderApp(undefined, '/unknown');
+
+  expect(app.getPathname()).toBe('/');
+});
