@@ -21,7 +21,7 @@ it('lists every metric', () => {
     'Moving speed: 36.00 km/h',
     'Maximum: 36.00 km/h',
     'Trip distance: 300 m',
-    'Odometer: 0.30 km',
+    'Odometer: 300 m',
     'Stopwatch: 00:30',
     'Clock: 17:21',
     'Moving time: 00:30',
