@@ -7,8 +7,5 @@ export function createMemoryStorage(): KeyValueStorage {
     async setItem(key, value) {
       values.set(key, value);
     },
-    async removeItem(key) {
-      values.delete(key);
-    },
   };
 }

@@ -26,7 +26,6 @@ export function injectStorageFailures(
 ): KeyValueStorage {
   return {
     getItem: (key) => storage.getItem(key),
-    removeItem: (key) => storage.removeItem(key),
     async setItem(key, value) {
       assertWritable(device);
       await storage.setItem(key, value);

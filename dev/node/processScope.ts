@@ -25,7 +25,6 @@ export function bindToProcess(services: FakeServices, signal: AbortSignal): Fake
     return {
       getItem: (key) => guardCall(() => storage.getItem(key)),
       setItem: (key, value) => guardCall(() => storage.setItem(key, value)),
-      removeItem: (key) => guardCall(() => storage.removeItem(key)),
     };
   }
 

@@ -130,7 +130,7 @@ describe('tokens', () => {
 
   it('are discarded by a new installation', async () => {
     const app = await backend.launchSignedIn();
-    await app.services.keyValueStorage.removeItem('odometer');
+    jest.spyOn(app.phone.keyValueStorage, 'getItem').mockResolvedValue(null);
 
     const reinstalledApp = await launchRuntime(app.phone);
 

@@ -19,7 +19,7 @@ export async function addWalk(app) {
   const startedAt = new Date(app.phone.clock.now()).toISOString();
   const totals = { steps: 1000, distanceM: 750, kcal: 35, elapsedS: 600, maxSpeedMs: 1.5 };
   const walk = { id: randomUUID(), state: 'finished', startedAt, endedAt: startedAt, ...totals };
-  await app.walks.saveWalk(walk);
+  await app.walks.saveWalks([walk]);
   return walk;
 }
 

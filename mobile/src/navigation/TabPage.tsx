@@ -9,12 +9,10 @@ import { SettingsButton } from './SettingsButton';
 
 interface TabPageProps extends PropsWithChildren {
   title: string;
-  /** Also fills the unsafe edges of the screen. */
-  backgroundColor?: string;
 }
 
 /** The frame of a tab. In landscape the rail replaces its header. */
-export function TabPage({ title, backgroundColor, children }: TabPageProps): ReactElement {
+export function TabPage({ title, children }: TabPageProps): ReactElement {
   const { isLandscape } = useWindowLayout();
   const logo = (
     <View style={styles.logo}>
@@ -22,7 +20,7 @@ export function TabPage({ title, backgroundColor, children }: TabPageProps): Rea
     </View>
   );
   return (
-    <View style={[styles.fill, { backgroundColor }]}>
+    <View style={styles.fill}>
       {!isLandscape && <HeaderBar title={title} leading={logo} actions={<SettingsButton />} />}
       <SafeAreaView edges={isLandscape ? ['top', 'right', 'bottom'] : []} style={styles.fill}>
         {children}

@@ -32,7 +32,6 @@ export const WALK_TABLE: RecordTable<WalkSession> = {
 
 export interface WalkRepository extends RecordReader<WalkSession> {
   /** Inserts or updates a running or finished walk. */
-  saveWalk(walk: WalkSession): Promise<void>;
   /** Does the same for each of `walks`, in one transaction. */
   saveWalks(walks: WalkSession[]): Promise<void>;
   listUnfinishedWalks(): Promise<WalkSession[]>;
@@ -49,7 +48,6 @@ export function createWalkRepository(database: Database, onChange: () => void): 
 
   return {
     ...createRecordReader(database, WALK_TABLE),
-    saveWalk: (walk) => saveWalks([walk]),
     saveWalks,
     listUnfinishedWalks() {
       const query = `${buildSelect(WALK_TABLE)} WHERE state = 'recording'`;

@@ -2,7 +2,7 @@ import type { TextStyle } from 'react-native';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 
-export const RADIUS = { segment: 8, control: 12, card: 16, sheet: 28 } as const;
+export const RADIUS = { segment: 8, control: 12, card: 16 } as const;
 
 export const SIZE = {
   touchTarget: 48,

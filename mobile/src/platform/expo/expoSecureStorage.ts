@@ -11,6 +11,5 @@ export function createExpoSecureStorage(): KeyValueStorage {
   return {
     getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
     setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
-    removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
   };
 }
