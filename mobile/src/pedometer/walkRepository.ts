@@ -31,8 +31,7 @@ export const WALK_TABLE: RecordTable<WalkSession> = {
 };
 
 export interface WalkRepository extends RecordReader<WalkSession> {
-  /** Inserts or updates a running or finished walk. */
-  /** Does the same for each of `walks`, in one transaction. */
+  /** Inserts or updates running or finished walks, in one transaction. */
   saveWalks(walks: WalkSession[]): Promise<void>;
   listUnfinishedWalks(): Promise<WalkSession[]>;
   deleteById(id: string): Promise<void>;
