@@ -5,10 +5,10 @@ import {
   fitCamera,
   panCamera,
 } from '@waymeter/mobile/src/map/camera';
-import { wrapLongitude } from '@waymeter/mobile/src/map/longitude';
 import { computeMapScale } from '@waymeter/mobile/src/map/mapScale';
 import { buildRoutePath } from '@waymeter/mobile/src/map/routePath';
 import { computeDistanceM } from '@waymeter/mobile/src/tracking/geodesy';
+import { wrapAngle } from '@waymeter/mobile/src/units/angle';
 import * as fc from 'fast-check';
 
 const SIZE = { width: 400, height: 200 };
@@ -46,7 +46,7 @@ describe('fitCamera', () => {
       fc.property(createRange(-80, 80), createRange(-180, 180), offsets, (lat, lon, steps) => {
         const path = steps.map(([north, east]) => ({
           lat: lat + north,
-          lon: wrapLongitude(lon + east),
+          lon: wrapAngle(lon + east),
         }));
         const points = path.map(createProjection(fitCamera(path, SIZE), SIZE));
         return points.every(({ x, y }) => x > 0 && x < SIZE.width && y > 0 && y < SIZE.height);

@@ -55,8 +55,3 @@ export function computeHeadingDeg(
   const angleRad = Math.atan2(computeDotProduct(east, forward), computeDotProduct(north, forward));
   return (angleRad * DEGREES_PER_RADIAN + 360) % 360;
 }
-
-/** Returns the angle nearest to `previousDeg` that equals `headingDeg`: 1° after 359° is 361°. */
-export function unwrapHeadingDeg(previousDeg: number, headingDeg: number): number {
-  return headingDeg + 360 * Math.round((previousDeg - headingDeg) / 360);
-}

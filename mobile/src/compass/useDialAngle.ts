@@ -6,7 +6,7 @@ import {
   withTiming,
   type SharedValue,
 } from 'react-native-reanimated';
-import { unwrapHeadingDeg } from './heading';
+import { unwrapAngle } from '../units/angle';
 
 /** The duration outlasts the 200 ms between Android's readings, so that a turn looks continuous. */
 const TIMING = {
@@ -23,7 +23,7 @@ export function useDialAngle(headingDeg: number | null): SharedValue<number> {
   useEffect(() => {
     if (headingDeg === null) return;
     const previousDeg = targetDegRef.current;
-    const targetDeg = unwrapHeadingDeg(previousDeg ?? headingDeg, headingDeg);
+    const targetDeg = unwrapAngle(headingDeg, previousDeg ?? headingDeg);
     targetDegRef.current = targetDeg;
     angleDeg.set(previousDeg === null ? targetDeg : withTiming(targetDeg, TIMING));
   }, [angleDeg, headingDeg]);

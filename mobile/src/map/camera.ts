@@ -1,7 +1,7 @@
 import type { MapCamera } from '../platform/mapView';
-import { computeDistanceM, type Coordinate } from '../tracking/geodesy';
+import { computeDistanceM, RADIANS_PER_DEGREE, type Coordinate } from '../tracking/geodesy';
+import { unwrapAngle, wrapAngle } from '../units/angle';
 import type { Size } from '../units/size';
-import { unwrapLongitude, wrapLongitude } from './longitude';
 
 /** A position in dp from the map's top left corner. */
 export interface ScreenPoint {
@@ -9,7 +9,6 @@ export interface ScreenPoint {
   y: number;
 }
 
-const RADIANS_PER_DEGREE = Math.PI / 180;
 const EQUATOR_METRES_PER_DEGREE = computeDistanceM({ lat: 0, lon: 0 }, { lat: 0, lon: 1 });
 /** Web Mercator ends here, because it puts the poles at infinity. */
 const MAX_LATITUDE = 85;
@@ -44,7 +43,7 @@ function computeMetresPerLonDegree(lat: number): number {
 /** Limits both values to what every map can show. */
 export function createCamera({ lat, lon }: Coordinate, lonSpanDeg: number): MapCamera {
   return {
-    center: { lat: clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE), lon: wrapLongitude(lon) },
+    center: { lat: clampValue(lat, -MAX_LATITUDE, MAX_LATITUDE), lon: wrapAngle(lon) },
     lonSpanDeg: clampValue(lonSpanDeg, ...LON_SPAN_RANGE_DEG),
   };
 }
@@ -66,7 +65,7 @@ export function createProjection(
   const dpPerDegree = width / lonSpanDeg;
   const centerNorthing = convertToNorthing(center.lat);
   return ({ lat, lon }) => ({
-    x: width / 2 + wrapLongitude(lon - center.lon) * dpPerDegree,
+    x: width / 2 + wrapAngle(lon - center.lon) * dpPerDegree,
     y: height / 2 - (convertToNorthing(lat) - centerNorthing) * dpPerDegree,
   });
 }
@@ -82,7 +81,7 @@ export function panCamera(camera: MapCamera, size: Size, offset: ScreenPoint): M
 /** Returns the camera that shows all of `path`, which holds at least one coordinate. */
 export function fitCamera(path: Coordinate[], size: Size): MapCamera {
   let previousLon = 0;
-  const lons = path.map(({ lon }) => (previousLon = unwrapLongitude(lon, previousLon)));
+  const lons = path.map(({ lon }) => (previousLon = unwrapAngle(lon, previousLon)));
   const lats = path.map(({ lat }) => lat);
   const [west, east] = [Math.min(...lons), Math.max(...lons)];
   const south = convertToNorthing(Math.min(...lats));

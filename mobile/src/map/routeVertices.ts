@@ -1,7 +1,7 @@
 import type { MapLine } from '../platform/mapView';
 import type { Coordinate } from '../tracking/geodesy';
 import { isEstimatedPoint, type TrackPoint } from '../tracking/trackPoint';
-import { unwrapLongitude, wrapLongitude } from './longitude';
+import { unwrapAngle, wrapAngle } from '../units/angle';
 
 /** `lon` is continuous along the route, so it exceeds ±180 after a crossing of that meridian. */
 export interface RouteVertex extends Coordinate {
@@ -22,7 +22,7 @@ export function createVertices(points: TrackPoint[], lastVertex?: RouteVertex): 
     const startsSegment = point.segmentIndex !== segmentIndex;
     if (startsSegment) isSegmentEstimated = isEstimatedPoint(point);
     segmentIndex = point.segmentIndex;
-    lon = Math.abs(point.lon - lon) > 180 ? unwrapLongitude(point.lon, lon) : point.lon;
+    lon = Math.abs(point.lon - lon) > 180 ? unwrapAngle(point.lon, lon) : point.lon;
     vertices.push({
       lat: point.lat,
       lon,
@@ -37,7 +37,7 @@ export function createVertices(points: TrackPoint[], lastVertex?: RouteVertex): 
 function findAntimeridianCrossing(from: Coordinate, to: Coordinate): Coordinate | null {
   if (Math.abs(to.lon - from.lon) <= 180) return null;
   const lon = Math.sign(from.lon) * 180;
-  const fraction = (lon - from.lon) / (unwrapLongitude(to.lon, from.lon) - from.lon);
+  const fraction = (lon - from.lon) / (unwrapAngle(to.lon, from.lon) - from.lon);
   return { lat: from.lat + fraction * (to.lat - from.lat), lon };
 }
 
@@ -47,7 +47,7 @@ export function splitIntoLines(vertices: RouteVertex[]): MapLine[] {
   let line: MapLine | undefined;
   let previous: Coordinate | undefined;
   for (const { lat, lon, isDotted } of vertices) {
-    const coordinate = { lat, lon: wrapLongitude(lon) };
+    const coordinate = { lat, lon: wrapAngle(lon) };
     if (previous) {
       if (line?.isDotted !== isDotted) {
         line = { coordinates: [previous], isDotted };

@@ -1,3 +1,4 @@
+import { RADIANS_PER_DEGREE } from '../tracking/geodesy';
 import { splitIntoLines, type RouteVertex } from './routeVertices';
 
 /** Aiming this far below the limit saves the last rounds, which would remove very few vertices. */
@@ -69,7 +70,7 @@ function mergeEdges(
  * two neighbours, because an error holds only while both neighbours stay.
  */
 function removeVertices(vertices: RouteVertex[], candidateCount: number): RouteVertex[] {
-  const lonScale = Math.cos(((vertices[0]?.lat ?? 0) * Math.PI) / 180);
+  const lonScale = Math.cos((vertices[0]?.lat ?? 0) * RADIANS_PER_DEGREE);
   const errors = computeRemovalErrors(vertices, lonScale);
   const maxError = errors.slice().sort()[Math.min(candidateCount, vertices.length - 2) - 1] ?? 0;
 

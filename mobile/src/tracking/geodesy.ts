@@ -5,7 +5,7 @@ export interface Coordinate {
 
 /** Mean radius of the WGS 84 ellipsoid. */
 const EARTH_RADIUS_M = 6_371_008.8;
-const RADIANS_PER_DEGREE = Math.PI / 180;
+export const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Great-circle distance by the haversine formula. */
 export function computeDistanceM(from: Coordinate, to: Coordinate): number {

@@ -1,4 +1,4 @@
-import { unwrapHeadingDeg } from './heading';
+import { unwrapAngle } from './angle';
 
 it.each([
   [359, 1, 361],
@@ -7,5 +7,5 @@ it.each([
   [725, 350, 710],
   [-350, 20, -340],
 ])('unwraps a turn from %d° to %d° as %d°', (previousDeg, headingDeg, expectedDeg) => {
-  expect(unwrapHeadingDeg(previousDeg, headingDeg)).toBe(expectedDeg);
+  expect(unwrapAngle(headingDeg, previousDeg)).toBe(expectedDeg);
 });
