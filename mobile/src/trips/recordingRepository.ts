@@ -40,10 +40,14 @@ async function advanceDistanceCounter(sql: SqlConnection, trip: Trip): Promise<v
   );
 }
 
+async function selectStoredStride(sql: SqlConnection): Promise<number> {
+  const checkpoint = await selectCheckpoint(sql);
+  return computeStride(checkpoint?.trackedPointCount ?? 0);
+}
+
 async function savePoints(sql: SqlConnection, update: TripUpdate): Promise<void> {
   const stride = computeStride(update.checkpoint.trackedPointCount);
-  const storedCheckpoint = await selectCheckpoint(sql);
-  if (stride > computeStride(storedCheckpoint?.trackedPointCount ?? 0)) {
+  if (stride > 1 && stride > (await selectStoredStride(sql))) {
     await downsamplePoints(sql, update.trip.id, stride);
   }
   const keptPoints = update.points.filter((point) => point.sequence % stride === 0);

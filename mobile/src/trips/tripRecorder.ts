@@ -88,7 +88,7 @@ export class TripRecorder {
     // The gap estimate is the one total that can grow without a new point.
     const trip = this.summarizeTrip();
     const hasGapGrown = trip?.gapDistanceM !== this.store.getState().trip?.gapDistanceM;
-    if (points.length > 0 || hasGapGrown) await this.commitTrip(points, reading);
+    if (points.length > 0 || hasGapGrown) await this.commitTrip(points, reading, trip);
     else this.publishState(reading, trip);
   }
 
@@ -172,9 +172,12 @@ export class TripRecorder {
   }
 
   /** Queues the write before publishing, because a subscriber may stop the trip. */
-  private async commitTrip(points: SequencedPoint[], reading?: LiveReading): Promise<void> {
-    if (!this.recording) return;
-    const trip = summarizeRecording(this.recording, this.getMonotonicMs());
+  private async commitTrip(
+    points: SequencedPoint[],
+    reading?: LiveReading,
+    trip = this.summarizeTrip(),
+  ): Promise<void> {
+    if (!this.recording || !trip) return;
     const checkpoint = getCheckpoint(this.recording.track);
     const write = this.writer.writeUpdate({ trip, checkpoint, points });
     this.publishState(reading, trip);
