@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { ScrollContent } from '../components/ScrollContent';
 import { Section } from '../components/Section';
-import { Stat } from '../components/Stat';
 import { StatGrid } from '../components/StatGrid';
 import { StackPage } from '../navigation/StackPage';
 import { useRecorderState } from '../runtime/useRecorderState';
 import { hasGapEstimate } from '../trips/trip';
+import { ClockStat } from './ClockStat';
 import { Metric } from './Metric';
-import { useTimeOfDay } from './useTimeOfDay';
 
 export function LiveStatsScreen(): ReactElement {
-  const timeOfDay = useTimeOfDay();
   const showsGap = useRecorderState(({ trip }) => trip !== null && hasGapEstimate(trip));
   return (
     <StackPage title="Live Stats" isSheet>
@@ -33,7 +31,7 @@ export function LiveStatsScreen(): ReactElement {
         <Section title="Time">
           <StatGrid columnCount={2}>
             <Metric id="stopwatch" label="Stopwatch" />
-            <Stat label="Clock" quantity={{ value: timeOfDay }} />
+            <ClockStat />
             <Metric id="movingTime" />
             <Metric id="idleTime" />
             <Metric id="pauseTime" />

@@ -1,11 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton } from '../components/IconButton';
 import { ScrollContent } from '../components/ScrollContent';
 import { ThemedText } from '../components/ThemedText';
-import { DeleteRecordDialog } from '../history/DeleteRecordDialog';
+import { DeleteRecordButton } from '../history/DeleteRecordButton';
 import { RecordContent, useRouteRecord } from '../history/RecordContent';
-import { navigateBack } from '../navigation/navigateBack';
 import { StackPage } from '../navigation/StackPage';
 import { useRuntime } from '../runtime/useRuntime';
 import { formatCount } from '../units/numberFormat';
@@ -13,23 +11,6 @@ import { formatTimeRange } from '../units/timeFormat';
 import { WalkPace } from './WalkPace';
 import type { WalkSession } from './walkRepository';
 import { WalkStats } from './WalkStats';
-
-function DeleteWalkButton({ id }: { id: string }): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <>
-      <IconButton icon="trash-outline" label="Delete walk" onPress={() => setIsConfirming(true)} />
-      {isConfirming && (
-        <DeleteRecordDialog
-          kind="walk"
-          id={id}
-          onClose={() => setIsConfirming(false)}
-          onDeleted={navigateBack}
-        />
-      )}
-    </>
-  );
-}
 
 function WalkSummary({ walk }: { walk: WalkSession }): ReactElement {
   return (
@@ -55,7 +36,10 @@ function WalkSummary({ walk }: { walk: WalkSession }): ReactElement {
 export function WalkDetailScreen(): ReactElement {
   const query = useRouteRecord('walk', useRuntime().walks);
   return (
-    <StackPage title="Walk" actions={query.data && <DeleteWalkButton id={query.data.id} />}>
+    <StackPage
+      title="Walk"
+      actions={query.data && <DeleteRecordButton kind="walk" id={query.data.id} />}
+    >
       <RecordContent kind="walk" query={query}>
         {(walk) => <WalkSummary walk={walk} />}
       </RecordContent>

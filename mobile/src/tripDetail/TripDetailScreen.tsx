@@ -1,9 +1,8 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { IconButton } from '../components/IconButton';
-import { DeleteRecordDialog } from '../history/DeleteRecordDialog';
+import { DeleteRecordButton } from '../history/DeleteRecordButton';
 import { RecordContent, useRouteRecord } from '../history/RecordContent';
-import { navigateBack } from '../navigation/navigateBack';
 import { StackPage } from '../navigation/StackPage';
 import { useRuntime } from '../runtime/useRuntime';
 import type { Trip } from '../trips/trip';
@@ -11,21 +10,12 @@ import { RenameTripDialog } from './RenameTripDialog';
 import { TripReview } from './TripReview';
 
 function TripActions({ trip }: { trip: Trip }): ReactElement {
-  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
-  const closeDialog = (): void => setDialog(null);
+  const [isRenaming, setIsRenaming] = useState(false);
   return (
     <>
-      <IconButton icon="pencil-outline" label="Rename trip" onPress={() => setDialog('rename')} />
-      <IconButton icon="trash-outline" label="Delete trip" onPress={() => setDialog('delete')} />
-      {dialog === 'rename' && <RenameTripDialog trip={trip} onClose={closeDialog} />}
-      {dialog === 'delete' && (
-        <DeleteRecordDialog
-          kind="trip"
-          id={trip.id}
-          onClose={closeDialog}
-          onDeleted={navigateBack}
-        />
-      )}
+      <IconButton icon="pencil-outline" label="Rename trip" onPress={() => setIsRenaming(true)} />
+      <DeleteRecordButton kind="trip" id={trip.id} />
+      {isRenaming && <RenameTripDialog trip={trip} onClose={() => setIsRenaming(false)} />}
     </>
   );
 }

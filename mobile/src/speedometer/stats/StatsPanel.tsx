@@ -1,16 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { Stat } from '../../components/Stat';
+import { ClockStat } from '../../metrics/ClockStat';
 import { Metric } from '../../metrics/Metric';
-import { useTimeOfDay } from '../../metrics/useTimeOfDay';
 import { useColors } from '../../theme/useColors';
 import type { StatsPlan } from './statsPlan';
 import { StatsTable } from './StatsTable';
-
-function ClockStat({ textScale }: { textScale: number }): ReactElement {
-  return <Stat label="Clock" quantity={{ value: useTimeOfDay() }} textScale={textScale} />;
-}
 
 /** The button lies behind the stats, because a screen reader skips the children of a button. */
 export function StatsPanel({ plan }: { plan: StatsPlan }): ReactElement {
